@@ -1,0 +1,19 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    production: {
+      plugins: [
+        'react-native-paper/babel',
+        ['transform-remove-console', { exclude: ['warn', 'error'] }],
+      ],
+    },
+    test: {
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  },
+};
