@@ -1,0 +1,4 @@
+import type { Achievement } from '../types/content';
+import achievements from './achievements.json';
+
+export const ACHIEVEMENTS = achievements as Achievement[];

@@ -1,0 +1,5 @@
+export type HapticEffect = 'tap' | 'success' | 'warning' | 'dragStart' | 'inhale' | 'exhale';
+
+export interface Haptics {
+  trigger(effect: HapticEffect): void;
+}

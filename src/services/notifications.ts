@@ -1,0 +1,22 @@
+export type NotificationPermission = 'granted' | 'denied';
+
+export interface ReminderScheduler {
+  /** Shows the system prompt if the user has not answered it yet. */
+  requestPermission(): Promise<NotificationPermission>;
+  /** Reads the current permission and never prompts. */
+  permission(): Promise<NotificationPermission>;
+  /** Replaces the daily reminder. It first fires at `time`, then daily at that local time. */
+  schedule(time: Date, text: string): Promise<void>;
+  cancel(): Promise<void>;
+}
+
+/** `inexact`: the alert is scheduled, but Android may deliver it late. */
+export type TimerAlertResult = 'exact' | 'inexact' | 'denied';
+
+export interface TimerAlert {
+  /** Replaces the pending alert. Requests notification permission if needed. */
+  set(time: Date, text: string): Promise<TimerAlertResult>;
+  cancel(): Promise<void>;
+  /** Opens the Android setting that allows exact alarms. */
+  openAlarmSettings(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface ScreenAwake {
+  activate(): void;
+  deactivate(): void;
+}
