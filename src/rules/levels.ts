@@ -1,0 +1,37 @@
+const XP_STEP = 100;
+
+export interface LevelProgress {
+  level: number;
+  xpIntoLevel: number;
+  /** XP from the start of `level` to the start of the next. */
+  xpForLevel: number;
+}
+
+export function getLevelProgress(totalXp: number): LevelProgress {
+  let level = 1;
+  let xpIntoLevel = totalXp;
+  while (xpIntoLevel >= XP_STEP * level) {
+    xpIntoLevel -= XP_STEP * level;
+    level += 1;
+  }
+  return { level, xpIntoLevel, xpForLevel: XP_STEP * level };
+}
+
+export const TREE_STAGES = [
+  { id: 'sprout', name: 'Sprout', firstLevel: 1 },
+  { id: 'seedling', name: 'Seedling', firstLevel: 2 },
+  { id: 'sapling', name: 'Sapling', firstLevel: 3 },
+  { id: 'youngTree', name: 'Young tree', firstLevel: 5 },
+  { id: 'branchingOut', name: 'Branching out', firstLevel: 7 },
+  { id: 'inLeaf', name: 'In leaf', firstLevel: 9 },
+  { id: 'inBloom', name: 'In bloom', firstLevel: 12 },
+  { id: 'bearingFruit', name: 'Bearing fruit', firstLevel: 16 },
+  { id: 'deepRooted', name: 'Deep-rooted', firstLevel: 20 },
+  { id: 'evergreen', name: 'Evergreen', firstLevel: 24 },
+] as const;
+
+export type TreeStage = (typeof TREE_STAGES)[number];
+
+export function getTreeStage(level: number): TreeStage {
+  return TREE_STAGES.filter(stage => stage.firstLevel <= level).at(-1) ?? TREE_STAGES[0];
+}

@@ -1,0 +1,34 @@
+import type { CategoryCounts } from '../types/category';
+import type { QuestTemplate } from '../types/content';
+import type { LocalDate } from '../types/fields';
+import type { DailyQuest } from '../types/progress';
+
+export type TemplatesById = ReadonlyMap<string, QuestTemplate>;
+
+/** Returns the quests of `date` in slot order, without swapped rows. */
+export function listVisibleQuests(quests: DailyQuest[], date: LocalDate): DailyQuest[] {
+  return quests
+    .filter(quest => quest.date === date && quest.status !== 'swapped')
+    .sort((first, second) => first.slot - second.slot);
+}
+
+export function hasDoneQuest(quests: DailyQuest[], date: LocalDate): boolean {
+  return quests.some(quest => quest.date === date && quest.status === 'done');
+}
+
+export interface DoneQuestCounts {
+  total: number;
+  byCategory: CategoryCounts;
+}
+
+export function countDoneQuests(quests: DailyQuest[], templates: TemplatesById): DoneQuestCounts {
+  const doneQuests = quests.filter(quest => quest.status === 'done');
+  const byCategory = { physical: 0, mental: 0, emotional: 0, spiritual: 0 };
+  for (const quest of doneQuests) {
+    const template = templates.get(quest.templateId);
+    if (template) {
+      byCategory[template.category] += 1;
+    }
+  }
+  return { total: doneQuests.length, byCategory };
+}

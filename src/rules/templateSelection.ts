@@ -1,0 +1,103 @@
+import type { Category } from '../types/category';
+import type { QuestTemplate } from '../types/content';
+import type { LocalDate } from '../types/fields';
+import type { DailyQuest } from '../types/progress';
+import { shiftDate } from './dates';
+import type { TemplatesById } from './questSets';
+import { pickRandomItem, type Random } from './random';
+
+const REPEAT_WINDOW_DAYS = 7;
+const EASE_IN_SET_COUNT = 3;
+const EASE_IN_ABSENCE_DAYS = 3;
+const EASE_IN_MAX_MINUTES = 5;
+const NEVER_OFFERED = -1;
+
+/** What selection needs to know about earlier quests. Recency is the index of a quest's row. */
+export interface OfferHistory {
+  lastOffers: Map<string, { rowIndex: number; wasSwapped: boolean }>;
+  recentTemplateIds: Set<string>;
+  prefersShortQuests: boolean;
+}
+
+export function summariseOffers(quests: DailyQuest[], date: LocalDate): OfferHistory {
+  const windowStart = shiftDate(date, -REPEAT_WINDOW_DAYS);
+  const absenceStart = shiftDate(date, -EASE_IN_ABSENCE_DAYS);
+  const recentQuests = quests.filter(quest => quest.date >= windowStart && quest.date <= date);
+  const otherSetDates = new Set(quests.map(quest => quest.date));
+  otherSetDates.delete(date);
+  const wasAbsent = !recentQuests.some(quest => quest.date >= absenceStart && quest.date < date);
+
+  return {
+    lastOffers: new Map(
+      quests.map((quest, rowIndex) => [
+        quest.templateId,
+        { rowIndex, wasSwapped: quest.status === 'swapped' },
+      ]),
+    ),
+    recentTemplateIds: new Set(recentQuests.map(quest => quest.templateId)),
+    prefersShortQuests: otherSetDates.size < EASE_IN_SET_COUNT || wasAbsent,
+  };
+}
+
+function getLastRowIndex(template: QuestTemplate, history: OfferHistory): number {
+  return history.lastOffers.get(template.id)?.rowIndex ?? NEVER_OFFERED;
+}
+
+/** Filters `candidates` by `predicate`, unless that would leave none. */
+function preferMatching(
+  candidates: QuestTemplate[],
+  predicate: (template: QuestTemplate) => boolean,
+): QuestTemplate[] {
+  const matches = candidates.filter(predicate);
+  return matches.length > 0 ? matches : candidates;
+}
+
+/** A swapped-away template is eligible only once every other candidate was offered after it. */
+function preferLeastRecent(candidates: QuestTemplate[], history: OfferHistory): QuestTemplate[] {
+  const neverOffered = candidates.filter(template => !history.lastOffers.has(template.id));
+  if (neverOffered.length > 0) {
+    return neverOffered;
+  }
+  const oldestFirst = [...candidates]
+    .sort((first, second) => getLastRowIndex(first, history) - getLastRowIndex(second, history))
+    .filter((template, index) => index === 0 || !history.lastOffers.get(template.id)?.wasSwapped);
+  return oldestFirst.slice(0, Math.ceil(oldestFirst.length / 2));
+}
+
+function preferNextSubtopic(
+  candidates: QuestTemplate[],
+  categoryTemplates: QuestTemplate[],
+  history: OfferHistory,
+): QuestTemplate[] {
+  const lastRowIndexes = new Map<string, number>();
+  const getRecency = ({ subtopic }: QuestTemplate) => lastRowIndexes.get(subtopic) ?? NEVER_OFFERED;
+  for (const template of categoryTemplates) {
+    const rowIndex = Math.max(getRecency(template), getLastRowIndex(template, history));
+    lastRowIndexes.set(template.subtopic, rowIndex);
+  }
+  const oldestRowIndex = Math.min(...candidates.map(getRecency));
+  return candidates.filter(template => getRecency(template) === oldestRowIndex);
+}
+
+interface SelectionOptions {
+  category: Category;
+  templates: TemplatesById;
+  history: OfferHistory;
+  random: Random;
+  excludedSubtopic?: string;
+}
+
+export function chooseTemplate(options: SelectionOptions): QuestTemplate {
+  const { category, templates, history, random, excludedSubtopic } = options;
+  const categoryTemplates = [...templates.values()].filter(item => item.category === category);
+
+  let candidates = categoryTemplates;
+  candidates = preferMatching(candidates, ({ id }) => !history.recentTemplateIds.has(id));
+  candidates = preferMatching(candidates, ({ subtopic }) => subtopic !== excludedSubtopic);
+  if (history.prefersShortQuests) {
+    candidates = preferMatching(candidates, ({ minutes }) => minutes <= EASE_IN_MAX_MINUTES);
+  }
+  candidates = preferLeastRecent(candidates, history);
+  candidates = preferNextSubtopic(candidates, categoryTemplates, history);
+  return pickRandomItem(candidates, random);
+}
