@@ -1,0 +1,21 @@
+import { appActivated } from './events';
+import { loadRecords } from './persistence/thunks';
+import { refreshDay } from './quests/thunks';
+import type { AppThunk } from './types';
+
+/** Runs after launch and on each return to the foreground. */
+export function activateApp(): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().storageStatus.isLoaded) {
+      dispatch(refreshDay());
+      dispatch(appActivated());
+    }
+  };
+}
+
+export function launchApp(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(loadRecords());
+    dispatch(activateApp());
+  };
+}

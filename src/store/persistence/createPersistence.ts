@@ -1,0 +1,114 @@
+import type { KeyValueStorage } from '../../services/storage';
+import { createTaskQueue } from '../../services/taskQueue';
+import type { Records } from '../../types/records';
+import { KEY_PREFIX, type ReadFailure } from './envelope';
+import { readGroup, type GroupSnapshot } from './readGroup';
+import {
+  EMPTY_RECORDS,
+  mapGroupRecords,
+  RECORD_FORMATS,
+  RECORD_GROUPS,
+  type RecordGroup,
+} from './recordFormats';
+import { writeGroup } from './writeGroup';
+
+export type StorageFailure = ReadFailure | 'writeFailed';
+
+/** The in-memory side of persistence. */
+export interface RecordStore {
+  getRecords(): Records;
+  setRecords(records: Partial<Records>): void;
+  clearRecords(): void;
+  reportDamage(): void;
+}
+
+/** All methods run through one queue. */
+export interface Persistence {
+  load(store: RecordStore): Promise<void>;
+  /** Writes what changed since the last save. Resolves to null if all records are saved. */
+  save(store: RecordStore): Promise<StorageFailure | null>;
+  /** Removes every key of the app, then clears `store`. Rejects if a key cannot be removed. */
+  clear(store: RecordStore): Promise<void>;
+}
+
+function mergeGroup(group: RecordGroup, stored: Records, base: Records, current: Records) {
+  return mapGroupRecords(group, name =>
+    current[name] === base[name]
+      ? stored[name]
+      : RECORD_FORMATS[name].merge(stored[name], base[name], current[name]),
+  );
+}
+
+export function createPersistence(storage: KeyValueStorage): Persistence {
+  const enqueueTask = createTaskQueue();
+  const snapshots = new Map<RecordGroup, GroupSnapshot>();
+
+  function setSnapshot(group: RecordGroup, snapshot: GroupSnapshot, store: RecordStore): void {
+    snapshots.set(group, snapshot);
+    if (snapshot.damagedTexts.size > 0) {
+      store.reportDamage();
+    }
+  }
+
+  async function load(store: RecordStore): Promise<void> {
+    const records = { ...EMPTY_RECORDS };
+    await Promise.all(
+      RECORD_GROUPS.map(async group => {
+        const snapshot = await readGroup(storage, group);
+        const groupRecords = mapGroupRecords(group, name => snapshot.loadedRecords[name]);
+        setSnapshot(group, snapshot, store);
+        Object.assign(records, groupRecords);
+      }),
+    );
+    store.setRecords(records);
+  }
+
+  async function saveGroup(
+    group: RecordGroup,
+    snapshot: GroupSnapshot,
+    store: RecordStore,
+  ): Promise<StorageFailure | null> {
+    if (!snapshot.readFailure) {
+      return writeGroup(storage, group, snapshot, store.getRecords()).then(
+        () => null,
+        () => 'writeFailed',
+      );
+    }
+    // No key of the group is written until all of them are read and merged into the store.
+    const newSnapshot = await readGroup(storage, group);
+    if (newSnapshot.readFailure) {
+      return newSnapshot.readFailure;
+    }
+    setSnapshot(group, newSnapshot, store);
+    store.setRecords(
+      mergeGroup(group, newSnapshot.loadedRecords, snapshot.loadedRecords, store.getRecords()),
+    );
+    return saveGroup(group, newSnapshot, store);
+  }
+
+  async function save(store: RecordStore): Promise<StorageFailure | null> {
+    let failure: StorageFailure | null = null;
+    for (const [group, snapshot] of [...snapshots]) {
+      failure = (await saveGroup(group, snapshot, store)) ?? failure;
+    }
+    return failure;
+  }
+
+  async function clear(store: RecordStore): Promise<void> {
+    // The Profile is removed last, so that an interrupted reset does not look finished.
+    const profileKey = `${KEY_PREFIX}profile`;
+    const keys = await storage.keys();
+    const otherKeys = keys.filter(key => key.startsWith(KEY_PREFIX) && key !== profileKey);
+    for (const key of [...otherKeys, profileKey]) {
+      await storage.remove(key);
+    }
+    store.clearRecords();
+    await load(store);
+  }
+
+  return {
+    load: store => enqueueTask(() => load(store)),
+    save: store => enqueueTask(() => save(store)),
+    clear: store => enqueueTask(() => clear(store)),
+  };
+}

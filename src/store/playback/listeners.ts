@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function registerPlaybackListeners(_startListening: StartListening): void {}

@@ -1,0 +1,105 @@
+import { ARTICLES } from '../../content/articles';
+import { QUEST_TEMPLATES_BY_ID } from '../../content/quests';
+import { toLocalDate } from '../../rules/dates';
+import { applyDeviceDate } from '../../rules/dayTransition';
+import { MAX_NOTE_LENGTH, validateLength } from '../../rules/input';
+import { applyCompletion, applyUndo, isQuestExpired } from '../../rules/questCompletion';
+import { applySwap, generateQuestSet, type GenerationContext } from '../../rules/questGeneration';
+import { countDoneQuests } from '../../rules/questSets';
+import { getId, upsertRows } from '../../rules/rows';
+import { findNewUnlocks } from '../../rules/unlocks';
+import { createId } from '../createId';
+import { dayChanged, questCompleted, questSwapped, questUndone } from '../events';
+import { selectHasProfile, selectProfile } from '../profile/selectors';
+import { computeRewards } from '../rewards';
+import type { AppThunk, RootState } from '../types';
+import { selectQuestById } from './selectors';
+import { questNoteSaved } from './slice';
+
+function getRuleContext(state: RootState): GenerationContext {
+  return {
+    profile: selectProfile(state),
+    quests: state.dailyQuests,
+    templates: QUEST_TEMPLATES_BY_ID,
+    createId,
+  };
+}
+
+/** Reads the device date and generates a quest set if the set on screen has no rows. */
+export function refreshDay(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectHasProfile(getState())) {
+      return;
+    }
+    const context = getRuleContext(getState());
+    const deviceDate = toLocalDate(new Date());
+    const profile = applyDeviceDate(context.profile, context.quests, deviceDate);
+    const hasSet = context.quests.some(quest => quest.date === profile.questSetDate);
+    if (!hasSet || context.profile.lastSeenDate !== deviceDate) {
+      const newQuests = hasSet ? [] : generateQuestSet(profile.questSetDate, context);
+      dispatch(dayChanged({ profile, newQuests }));
+    }
+  };
+}
+
+export type CompletionStatus = 'completed' | 'notPending' | 'noteTooLong' | 'expired';
+
+export function completeQuest(questId: string, note: string): AppThunk<CompletionStatus> {
+  return (dispatch, getState) => {
+    dispatch(refreshDay());
+    const state = getState();
+    const context = getRuleContext(state);
+    const entry = selectQuestById(state, questId);
+    const now = new Date();
+    if (entry?.quest.status !== 'pending') {
+      return 'notPending';
+    }
+    if (validateLength(note, MAX_NOTE_LENGTH)) {
+      return 'noteTooLong';
+    }
+    if (isQuestExpired(entry.quest, context.profile, now)) {
+      return 'expired';
+    }
+
+    const update = applyCompletion(entry.quest, { xp: entry.template.xp, note, now }, context);
+    const dailyQuests = upsertRows(state.dailyQuests, [update.quest], getId);
+    const doneCounts = countDoneQuests(dailyQuests, QUEST_TEMPLATES_BY_ID);
+    const unlocks = findNewUnlocks(ARTICLES, state.articleStates, doneCounts, now);
+    const rewards = computeRewards(state, { profile: update.profile, dailyQuests }, unlocks);
+    dispatch(questCompleted({ ...update, rewards }));
+    return 'completed';
+  };
+}
+
+export function undoQuest(questId: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(refreshDay());
+    const entry = selectQuestById(getState(), questId);
+    const update = entry && applyUndo(entry.quest, getRuleContext(getState()));
+    if (update) {
+      dispatch(questUndone(update));
+    }
+  };
+}
+
+export function swapQuest(questId: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(refreshDay());
+    const entry = selectQuestById(getState(), questId);
+    const result = entry && applySwap(entry.quest, getRuleContext(getState()));
+    if (result) {
+      dispatch(questSwapped(result));
+    }
+  };
+}
+
+/** Stores the note of a pending quest, so that leaving its screen does not discard the text. */
+export function saveQuestNote(questId: string, text: string): AppThunk {
+  return (dispatch, getState) => {
+    const quest = selectQuestById(getState(), questId)?.quest;
+    const note = text.trim() || null;
+    if (quest?.status === 'pending' && quest.note !== note) {
+      dispatch(questNoteSaved({ quest: { ...quest, note } }));
+    }
+  };
+}
