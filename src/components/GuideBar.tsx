@@ -1,0 +1,3 @@
+export function GuideBar(_props: { techniqueId: string }) {
+  return null;
+}

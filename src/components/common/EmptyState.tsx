@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../types/content';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): void; testID?: string };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} size={96} shape="circle" />
+      <AppText role="heading" variant="title" weight="bold" align="center" style={styles.spaced}>
+        {title}
+      </AppText>
+      <AppText color="secondaryText" align="center">
+        {message}
+      </AppText>
+      {action && <Button variant="gradient" style={styles.spaced} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  spaced: { marginTop: 12 },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { useTheme } from '../../contexts/ThemeContext';
+import { createPaperTheme } from '../../theme/paperTheme';
+import { MIN_TOUCH_TARGET, radii } from '../../theme/spacing';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  /** The placeholder and the spoken label. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  autoFocus?: boolean;
+  testID?: string;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+  const theme = useTheme();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        mode="outlined"
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance={theme.colorScheme}
+        theme={createPaperTheme(theme)}
+        style={styles.input}
+        outlineStyle={styles.outline}
+        contentStyle={styles.content}
+        {...inputProps}
+      />
+      <View style={styles.searchIcon}>
+        <Icon name="magnify" />
+      </View>
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close"
+          accessibilityLabel="Clear search"
+          onPress={() => inputProps.onChangeText('')}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { justifyContent: 'center' },
+  input: { height: 48 },
+  outline: { borderRadius: radii.button },
+  content: { paddingLeft: MIN_TOUCH_TARGET, paddingRight: MIN_TOUCH_TARGET },
+  searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 2 },
+});

@@ -1,0 +1,66 @@
+import type { TreeStage } from '../../rules/levels';
+
+export type TreeFeature = 'foliage' | 'blossoms' | 'fruit' | 'roots' | 'crown';
+
+export interface TreeShape {
+  /** Scale that fits the drawing into about 150 by 135 units. */
+  zoom: number;
+  trunkScale: { x: number; y: number };
+  /** Branch length, relative to the young tree's. */
+  branchScale: number;
+  leafLength: number;
+  /** Leaves on a full branch. */
+  maxLeafCount: number;
+  features: TreeFeature[];
+}
+
+type GrownStageId = Exclude<TreeStage['id'], 'sprout' | 'seedling'>;
+
+const matureTree = {
+  zoom: 0.86,
+  trunkScale: { x: 1.11, y: 1.14 },
+  branchScale: 1.35,
+  leafLength: 23,
+  maxLeafCount: 10,
+};
+
+export const TREE_SHAPES: Record<GrownStageId, TreeShape> = {
+  sapling: {
+    zoom: 1.22,
+    trunkScale: { x: 0.89, y: 0.81 },
+    branchScale: 0.55,
+    leafLength: 20,
+    maxLeafCount: 3,
+    features: [],
+  },
+  youngTree: {
+    zoom: 1.02,
+    trunkScale: { x: 1, y: 1 },
+    branchScale: 1,
+    leafLength: 22,
+    maxLeafCount: 5,
+    features: [],
+  },
+  branchingOut: {
+    ...matureTree,
+    zoom: 0.9,
+    trunkScale: { x: 1.04, y: 1.06 },
+    leafLength: 19,
+    maxLeafCount: 8,
+    features: [],
+  },
+  inLeaf: { ...matureTree, features: ['foliage'] },
+  inBloom: { ...matureTree, features: ['foliage', 'blossoms'] },
+  bearingFruit: { ...matureTree, features: ['foliage', 'fruit'] },
+  deepRooted: {
+    ...matureTree,
+    trunkScale: { x: 1.3, y: 1.14 },
+    features: ['foliage', 'fruit', 'roots'],
+  },
+  evergreen: {
+    ...matureTree,
+    zoom: 0.8,
+    trunkScale: { x: 1.38, y: 1.18 },
+    features: ['blossoms', 'fruit', 'roots', 'crown'],
+  },
+};

@@ -1,0 +1,25 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectSettings } from '../store/profile/selectors';
+import type { RootState } from '../store/types';
+import { themes, type Theme } from '../theme';
+
+const ThemeContext = createContext(themes.light);
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const appearance = useSelector((state: RootState) => selectSettings(state).appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  return (
+    <ThemeContext value={themes[colorScheme]}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
