@@ -1,0 +1,26 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import type { Services } from '../src/services';
+import { createBrowserServices } from './services';
+
+declare global {
+  interface Window {
+    fourleaf: Services;
+  }
+}
+
+async function startPreview(): Promise<void> {
+  const query = new URLSearchParams(window.location.search);
+  const services = createBrowserServices(query);
+  window.fourleaf = services;
+
+  const historyName = query.get('history');
+  if (historyName && (await services.storage.get('fourleaf.profile')) === null) {
+    const { storeSampleHistory } = await import('./sampleHistory');
+    await storeSampleHistory(services.storage, historyName);
+  }
+
+  createRoot(document.getElementById('root')!).render(<App services={services} />);
+}
+
+startPreview();

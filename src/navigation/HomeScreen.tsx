@@ -1,0 +1,38 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useAppSelector } from '../hooks/store';
+import { LoadingScreen } from '../screens/LoadingScreen';
+import { TodayScreen } from '../screens/TodayScreen';
+import { selectHasProfile } from '../store/profile/selectors';
+import type { TabParamList } from '../types/navigation';
+import { lazyScreens } from './lazyScreens';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+/** The bottom route of the root stack: a skeleton, then Onboarding or the tabs. */
+export function HomeScreen() {
+  const isLoaded = useAppSelector(state => state.storageStatus.isLoaded);
+  const hasProfile = useAppSelector(selectHasProfile);
+
+  if (!isLoaded) {
+    return <LoadingScreen />;
+  }
+  if (!hasProfile) {
+    return <lazyScreens.Onboarding />;
+  }
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Techniques" component={lazyScreens.Techniques} />
+      <Tabs.Screen name="Knowledge" component={lazyScreens.Knowledge} />
+      <Tabs.Screen name="Progress" component={lazyScreens.Progress} />
+    </Tabs.Navigator>
+  );
+}

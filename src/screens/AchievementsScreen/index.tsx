@@ -1,0 +1,3 @@
+export function AchievementsScreen() {
+  return null;
+}
