@@ -9,6 +9,8 @@ export interface QuestTemplate {
   subtopic: string;
   title: string;
   steps: string[];
+  /** Solution of a puzzle, hidden until the user asks for it. */
+  answer?: string;
   why: string;
   /** Seated or small-movement alternative. Set on physical quests only. */
   gentler: string | null;

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressTestId, renderApp, restartApp, typeText } from '../support/app';
+import {
+  advanceTime,
+  pressButton,
+  pressTestId,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support/app';
 import { createQuestRecord } from '../support/records';
 
 async function openQuest() {
@@ -79,4 +86,14 @@ test('Mark done after 01:00 on the next day says that the day has ended', async 
   await pressTestId('mark-done');
 
   expect(screen.getByTestId('toast')).toHaveTextContent(/day has ended/);
+});
+
+test('the answer to a puzzle is hidden until it is requested', async () => {
+  const puzzleQuest = createQuestRecord({ templateId: 'find-the-linking-word' });
+  await renderApp({ records: { dailyQuests: [puzzleQuest] } });
+  await pressTestId('quest-card');
+  expect(screen.queryByText(/cheese, bow and fire/)).toBeNull();
+
+  await pressButton('Reveal the answer');
+  expect(screen.getByText(/cheese, bow and fire/)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { useQuestNote } from './hooks/useQuestNote';
 import { LinkedTechnique } from './sections/LinkedTechnique';
 import { NoteCard } from './sections/NoteCard';
+import { PuzzleAnswer } from './sections/PuzzleAnswer';
 import { QuestActions } from './sections/QuestActions';
 import { StepsCard } from './sections/StepsCard';
 import { TitlePanel } from './sections/TitlePanel';
@@ -21,6 +22,7 @@ function QuestDetail({ quest, template }: QuestWithTemplate) {
     >
       <TitlePanel template={template} />
       <StepsCard steps={template.steps} />
+      {template.answer !== undefined && <PuzzleAnswer answer={template.answer} />}
       {template.techniqueId !== null && <LinkedTechnique techniqueId={template.techniqueId} />}
       {template.gentler !== null && (
         <Callout icon="feather" title="A gentler way, for the same XP" text={template.gentler} />
