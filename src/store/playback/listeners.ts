@@ -1,3 +1,81 @@
-import type { StartListening } from '../types';
+import { appActivated, progressReset } from '../events';
+import { celebrationEnded, toastDismissed } from '../feedback/slice';
+import { selectSettings } from '../profile/selectors';
+import { recordSession } from '../sessions/thunks';
+import type { RootState, StartListening } from '../types';
+import { runGuide, type GuideRunner } from './runGuide';
+import { selectActivePlayback, selectNeedsScreenAwake } from './selectors';
+import { guidePaused, guideResumed, playbackChanged, seekBackRequested } from './slice';
 
-export function registerPlaybackListeners(_startListening: StartListening): void {}
+function selectIsPanicHelpActive(state: RootState): boolean {
+  return selectActivePlayback(state)?.isPanicHelp ?? false;
+}
+
+function createChangePredicate(selectValue: (state: RootState) => unknown) {
+  return (_action: unknown, state: RootState, previousState: RootState) =>
+    selectValue(state) !== selectValue(previousState);
+}
+
+export function registerPlaybackListeners(startListening: StartListening): void {
+  let runner: GuideRunner | null = null;
+
+  // Every way of ending a guide passes through here, so its session is saved exactly once.
+  startListening({
+    predicate: createChangePredicate(state => selectActivePlayback(state)?.sessionId),
+    effect: async (action, { dispatch, getState, getOriginalState, take, extra }) => {
+      const isSilent = [getOriginalState(), getState()].some(selectIsPanicHelpActive);
+      const report = runner?.stop();
+      const playback = selectActivePlayback(getState());
+      runner =
+        playback &&
+        runGuide(playback, {
+          services: extra.services,
+          getVolume: () => selectSettings(getState()).volume,
+          onChange: change => dispatch(playbackChanged(change)),
+        });
+
+      if (report && !progressReset.match(action)) {
+        // Panic help can end before the records have loaded.
+        if (!getState().storageStatus.isLoaded) {
+          await take(appActivated.match);
+        }
+        dispatch(recordSession(report, { isSilent }));
+      }
+    },
+  });
+
+  startListening({ actionCreator: guidePaused, effect: () => runner?.pause() });
+  startListening({ actionCreator: guideResumed, effect: () => runner?.resume() });
+  startListening({ actionCreator: seekBackRequested, effect: () => runner?.seekBack() });
+
+  startListening({
+    predicate: createChangePredicate(state => selectSettings(state).volume),
+    effect: () => runner?.applyVolume(),
+  });
+
+  startListening({
+    predicate: createChangePredicate(selectNeedsScreenAwake),
+    effect: (_action, { getState, extra: { services } }) => {
+      if (selectNeedsScreenAwake(getState())) {
+        services.screenAwake.activate();
+      } else {
+        services.screenAwake.deactivate();
+      }
+    },
+  });
+
+  // These also catch feedback raised after Panic help opens, as by a Pomodoro that ended meanwhile.
+  startListening({
+    predicate: (_action, state) => selectIsPanicHelpActive(state) && state.feedback.toast !== null,
+    effect: (_action, { dispatch }) => {
+      dispatch(toastDismissed());
+    },
+  });
+  startListening({
+    predicate: (_action, state) =>
+      selectIsPanicHelpActive(state) && state.feedback.celebratedLevel !== null,
+    effect: (_action, { dispatch }) => {
+      dispatch(celebrationEnded());
+    },
+  });
+}

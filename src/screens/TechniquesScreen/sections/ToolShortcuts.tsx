@@ -2,37 +2,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { TouchableCard } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
+import { TOOLS } from '../../../content/tools';
 import { useTechniqueNavigation } from '../../../hooks/useTechniqueNavigation';
 
 const SHORTCUTS = [
-  {
-    tool: 'diary',
-    label: 'Diary',
-    name: 'Thought diary',
-    icon: 'notebook-edit-outline',
-    tone: 'emotional',
-  },
-  {
-    tool: 'pomodoro',
-    label: 'Pomodoro',
-    name: 'Pomodoro timer',
-    icon: 'timer-outline',
-    tone: 'physical',
-  },
-  {
-    tool: 'matrix',
-    label: 'Matrix',
-    name: 'Eisenhower matrix',
-    icon: 'view-grid-outline',
-    tone: 'mental',
-  },
-  {
-    tool: 'kanban',
-    label: 'Kanban',
-    name: 'Kanban board',
-    icon: 'view-column-outline',
-    tone: 'spiritual',
-  },
+  { tool: 'diary', tone: 'emotional' },
+  { tool: 'pomodoro', tone: 'physical' },
+  { tool: 'matrix', tone: 'mental' },
+  { tool: 'kanban', tone: 'spiritual' },
 ] as const;
 
 /** Fits the longest label at the default text size. */
@@ -43,17 +20,17 @@ export function ToolShortcuts() {
   const flexBasis = MIN_SHORTCUT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      {SHORTCUTS.map(({ tool, label, name, icon, tone }) => (
+      {SHORTCUTS.map(({ tool, tone }) => (
         <TouchableCard
           key={tool}
           testID={`open-${tool}`}
-          accessibilityLabel={`Open ${name}`}
+          accessibilityLabel={`Open ${TOOLS[tool].name}`}
           onPress={() => openTool(tool)}
           style={[styles.shortcut, { flexBasis }]}
         >
-          <IconTile icon={icon} tone={tone} size={42} shape="circle" />
+          <IconTile icon={TOOLS[tool].icon} tone={tone} size={42} shape="circle" />
           <AppText variant="caption" weight="semiBold">
-            {label}
+            {TOOLS[tool].shortName}
           </AppText>
         </TouchableCard>
       ))}

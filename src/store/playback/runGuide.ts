@@ -1,0 +1,156 @@
+import { getGuide } from '../../content/guides';
+import {
+  advanceTimeline,
+  applyProgress,
+  applySeekBack,
+  canAdvance,
+  createTimeline,
+  getPositionSeconds,
+  getSecondsListened,
+  hasAudioTimedOut,
+  hasEnded,
+  setPosition,
+} from '../../rules/guideTimeline';
+import type { SessionReport } from '../../rules/sessions';
+import type { Services } from '../../services';
+import { createStopwatch } from './createStopwatch';
+import { openRecording, type Recording, type RecordingEvent } from './openRecording';
+import { getPositionChannel } from './positionChannel';
+import type { Playback, PlaybackChange } from './slice';
+
+const TICK_INTERVAL_MS = 100;
+
+interface RunnerContext {
+  services: Services;
+  getVolume(): number;
+  onChange(change: PlaybackChange): void;
+}
+
+export interface GuideRunner {
+  pause(): void;
+  resume(): void;
+  seekBack(): void;
+  applyVolume(): void;
+  stop(): SessionReport;
+}
+
+/** Plays a guide from its recording, or from the clock if that is missing or fails. */
+export function runGuide(playback: Playback, context: RunnerContext): GuideRunner {
+  const { services, getVolume, onChange } = context;
+  const { sessionId, techniqueId, minutes, startedAt, isPanicHelp, audioStatus } = playback;
+  const { technique, durationSeconds, audioFile } = getGuide(techniqueId, minutes);
+  const measureLapMs = createStopwatch();
+  let timeline = createTimeline({ durationMs: durationSeconds * 1000, isPanicHelp, audioStatus });
+  let isPlaying = false;
+  let tickTimer: ReturnType<typeof setInterval> | undefined;
+  let recording: Recording | undefined;
+
+  function applyElapsedTime(): void {
+    const elapsedMs = measureLapMs();
+    if (isPlaying) {
+      timeline = advanceTimeline(timeline, elapsedMs);
+    }
+  }
+
+  function publishPosition(): void {
+    getPositionChannel(services).publish({
+      positionSeconds: getPositionSeconds(timeline),
+      timestampMs: Date.now(),
+      isAdvancing: isPlaying && canAdvance(timeline),
+    });
+  }
+
+  function setPlaying(shouldPlay: boolean): void {
+    applyElapsedTime();
+    isPlaying = shouldPlay;
+    clearInterval(tickTimer);
+    tickTimer = shouldPlay ? setInterval(handleTick, TICK_INTERVAL_MS) : undefined;
+    publishPosition();
+  }
+
+  function switchToCaptions(): void {
+    applyElapsedTime();
+    recording?.close();
+    timeline = { ...timeline, audioStatus: 'failed' };
+    onChange({ audioStatus: 'failed' });
+  }
+
+  function handleTick(): void {
+    applyElapsedTime();
+    publishPosition();
+    if (hasEnded(timeline)) {
+      onChange({ status: 'finished' });
+    } else if (hasAudioTimedOut(timeline)) {
+      switchToCaptions();
+    }
+  }
+
+  // Timers stop while Android is locked, so these events alone must carry a guide to its end.
+  function handleRecordingEvent(event: RecordingEvent): void {
+    switch (event.type) {
+      case 'loaded':
+        recording?.setVolume(getVolume());
+        recording?.seekTo(getPositionSeconds(timeline));
+        if (isPlaying) {
+          recording?.play();
+        }
+        break;
+      case 'progress':
+        applyElapsedTime();
+        if (timeline.audioStatus === 'loading') {
+          onChange({ audioStatus: 'started' });
+        }
+        timeline = applyProgress(timeline, event.positionSeconds * 1000);
+        publishPosition();
+        break;
+      case 'playing':
+      case 'paused':
+        // A newly loaded track may report `paused` before it starts.
+        if (timeline.audioStatus === 'started') {
+          setPlaying(event.type === 'playing');
+          onChange({ status: event.type });
+        }
+        break;
+      case 'ended':
+        timeline = setPosition(timeline, timeline.durationMs);
+        onChange({ status: 'finished' });
+        break;
+      case 'stopped':
+        onChange({ status: 'finished' });
+        break;
+      case 'error':
+        switchToCaptions();
+    }
+  }
+
+  setPlaying(true);
+  const source = services.audioSources[audioFile];
+  if (source !== undefined) {
+    const track = { source, title: technique.title, durationSeconds, isLooping: isPanicHelp };
+    recording = openRecording(services.player, track, handleRecordingEvent);
+  }
+
+  return {
+    pause() {
+      setPlaying(false);
+      recording?.pause();
+    },
+    resume() {
+      setPlaying(true);
+      recording?.play();
+    },
+    seekBack() {
+      applyElapsedTime();
+      timeline = applySeekBack(timeline);
+      recording?.seekTo(getPositionSeconds(timeline));
+      publishPosition();
+    },
+    applyVolume: () => recording?.setVolume(getVolume()),
+    stop() {
+      setPlaying(false);
+      recording?.close();
+      const secondsListened = getSecondsListened(timeline);
+      return { id: sessionId, techniqueId, startedAt, secondsListened, durationSeconds };
+    },
+  };
+}
