@@ -18,7 +18,7 @@ export function validateLength(text: string, maxLength: number): string | undefi
  * "min" are accepted. Returns null for other text and outside `minimum` to `maximum`.
  */
 export function parseWholeNumber(text: string, minimum: number, maximum: number): number | null {
-  const digits = /^(\d+)\s*(%|mins?|minutes)?$/i.exec(text.normalize('NFKC').trim())?.[1];
+  const digits = /^(\d+)\s*(%|mins?|minutes?)?$/i.exec(text.normalize('NFKC').trim())?.[1];
   const value = Number(digits);
   return value >= minimum && value <= maximum ? value : null;
 }

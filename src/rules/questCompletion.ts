@@ -1,5 +1,5 @@
 import type { LocalDate } from '../types/fields';
-import type { Profile, Streak } from '../types/profile';
+import type { Profile } from '../types/profile';
 import type { DailyQuest } from '../types/progress';
 import { shiftDate, toLocalDate } from './dates';
 import { hasDoneQuest } from './questSets';
@@ -24,20 +24,42 @@ export function isQuestExpired(quest: DailyQuest, profile: Profile, now: Date): 
   return quest.date !== profile.questSetDate && !isInGracePeriod;
 }
 
+/** Returns `profile` after the first completion in the set dated `date`. */
+export function addActiveDate(profile: Profile, date: LocalDate, deviceDate: LocalDate): Profile {
+  // Only the set on screen can move the last active date back, which follows a corrected clock.
+  const hasLaterActiveDate = profile.lastActiveDate !== null && profile.lastActiveDate > date;
+  if (hasLaterActiveDate && date !== profile.questSetDate) {
+    return profile;
+  }
+  return {
+    ...profile,
+    ...advanceStreak(profile, date, deviceDate),
+    streakSnapshot: { date, streak: pickStreak(profile) },
+  };
+}
+
+/** Returns `profile` after the last done quest of the set dated `date` was undone. */
+export function removeActiveDate(profile: Profile, date: LocalDate): Profile {
+  if (profile.streakSnapshot?.date === date) {
+    return { ...profile, ...profile.streakSnapshot.streak, streakSnapshot: null };
+  }
+  // A rebuilt Profile has no snapshot, and a restored clock can leave one for another date.
+  const currentStreak = Math.max(0, profile.currentStreak - 1);
+  const lastActiveDate = currentStreak > 0 ? shiftDate(date, -1) : null;
+  return { ...profile, currentStreak, lastActiveDate, streakSnapshot: null };
+}
+
 /** Marks the pending `quest` done. Only the first completion of a set changes the streak. */
 export function applyCompletion(
   quest: DailyQuest,
   { xp, note, now }: { xp: number; note: string; now: Date },
   { profile, quests }: QuestContext,
 ): QuestUpdate {
-  const streakFields = hasDoneQuest(quests, quest.date)
-    ? {}
-    : {
-        ...advanceStreak(profile, quest.date, toLocalDate(now)),
-        streakSnapshot: { date: quest.date, streak: pickStreak(profile) },
-      };
+  const updatedProfile = hasDoneQuest(quests, quest.date)
+    ? profile
+    : addActiveDate(profile, quest.date, toLocalDate(now));
   return {
-    profile: { ...profile, ...streakFields, totalXp: profile.totalXp + xp },
+    profile: { ...updatedProfile, totalXp: profile.totalXp + xp },
     quest: {
       ...quest,
       status: 'done',
@@ -48,19 +70,6 @@ export function applyCompletion(
   };
 }
 
-function revertStreak(profile: Profile, date: LocalDate): Streak {
-  if (profile.streakSnapshot?.date === date) {
-    return profile.streakSnapshot.streak;
-  }
-  // A rebuilt Profile has no snapshot, and a restored clock can leave one for another date.
-  const currentStreak = Math.max(0, profile.currentStreak - 1);
-  return {
-    currentStreak,
-    bestStreak: profile.bestStreak,
-    lastActiveDate: currentStreak > 0 ? shiftDate(date, -1) : null,
-  };
-}
-
 /** Returns null unless `quest` is done and belongs to the set on screen. The note is kept. */
 export function applyUndo(quest: DailyQuest, context: QuestContext): QuestUpdate | null {
   const { profile, quests } = context;
@@ -68,15 +77,11 @@ export function applyUndo(quest: DailyQuest, context: QuestContext): QuestUpdate
     return null;
   }
   const otherQuests = quests.filter(({ id }) => id !== quest.id);
-  const streakFields = hasDoneQuest(otherQuests, quest.date)
-    ? {}
-    : { ...revertStreak(profile, quest.date), streakSnapshot: null };
+  const updatedProfile = hasDoneQuest(otherQuests, quest.date)
+    ? profile
+    : removeActiveDate(profile, quest.date);
   return {
-    profile: {
-      ...profile,
-      ...streakFields,
-      totalXp: Math.max(0, profile.totalXp - quest.xpAwarded),
-    },
+    profile: { ...updatedProfile, totalXp: Math.max(0, profile.totalXp - quest.xpAwarded) },
     quest: { ...quest, status: 'pending', completedAt: null, xpAwarded: 0 },
   };
 }

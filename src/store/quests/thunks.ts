@@ -35,7 +35,10 @@ export function refreshDay(): AppThunk {
     const deviceDate = toLocalDate(new Date());
     const profile = applyDeviceDate(context.profile, context.quests, deviceDate);
     const hasSet = context.quests.some(quest => quest.date === profile.questSetDate);
-    if (!hasSet || context.profile.lastSeenDate !== deviceDate) {
+    const hasDayChanged =
+      profile.lastSeenDate !== context.profile.lastSeenDate ||
+      profile.questSetDate !== context.profile.questSetDate;
+    if (!hasSet || hasDayChanged) {
       const newQuests = hasSet ? [] : generateQuestSet(profile.questSetDate, context);
       dispatch(dayChanged({ profile, newQuests }));
     }
