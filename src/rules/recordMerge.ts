@@ -1,56 +1,49 @@
-import { DEFAULT_SETTINGS, type Profile, type Settings } from '../types/profile';
-import type { DailyQuest } from '../types/progress';
-import { advanceStreak } from './streak';
+import type { ArticleState, DailyQuest } from '../types/progress';
 
-// Merge rules for records that changed in memory while their stored value could not be read.
+// Merge rules for rows that changed in memory while their stored value could not be read.
 
-function pickChangedSettings(base: Settings, current: Settings): Partial<Settings> {
-  const settingNames = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
-  return Object.fromEntries(
-    settingNames.filter(name => current[name] !== base[name]).map(name => [name, current[name]]),
-  );
+function getSlotKey(quest: DailyQuest): string {
+  return `${quest.date}:${quest.slot}`;
 }
 
-/** Applies to `stored` the settings, XP and active day that `current` gained since `base`. */
-export function mergeProfiles(
-  stored: Profile | null,
-  base: Profile | null,
-  current: Profile | null,
-): Profile | null {
-  if (!stored || !current) {
-    return stored ?? current;
-  }
-  const activeDate = current.lastActiveDate;
-  const hasNewActiveDate = activeDate !== null && activeDate > (stored.lastActiveDate ?? '');
-  const hasSameStreakBase = base?.id === stored.id && base.lastActiveDate === stored.lastActiveDate;
-  return {
-    ...(hasSameStreakBase ? current : stored),
-    ...(!hasSameStreakBase && hasNewActiveDate && advanceStreak(stored, activeDate, activeDate)),
-    ...pickChangedSettings(base ?? DEFAULT_SETTINGS, current),
-    totalXp: Math.max(0, stored.totalXp + current.totalXp - (base?.totalXp ?? 0)),
-    questSetDate: current.questSetDate,
-    lastSeenDate: current.lastSeenDate,
-  };
+function isUntouched(quest: DailyQuest): boolean {
+  return quest.status === 'pending' && quest.note === null;
 }
 
 /**
- * A set generated while the stored quests were unreadable can duplicate a stored set. For each
- * date and slot this keeps the rows that are done or have a note, or else the first row.
+ * A set generated while the stored quests were unreadable can duplicate a stored set. Rows that
+ * are done, swapped or have a note are all kept. A slot with no done or annotated row keeps one
+ * untouched row: the replacement of its last swap, or else the first.
  */
 export function removeDuplicateSlots(quests: DailyQuest[]): DailyQuest[] {
-  const getSlotKey = (quest: DailyQuest) => `${quest.date}:${quest.slot}`;
-  const isUntouched = (quest: DailyQuest) => quest.status === 'pending' && quest.note === null;
-  const occupiedSlotKeys = new Set(
-    quests.filter(quest => quest.status !== 'swapped' && !isUntouched(quest)).map(getSlotKey),
-  );
-  const keptQuests: DailyQuest[] = [];
+  const untouchedBySlot = new Map<string, DailyQuest>();
+  const slotsAwaitingReplacement = new Set<string>();
   for (const quest of quests) {
-    if (!isUntouched(quest)) {
-      keptQuests.push(quest);
-    } else if (!occupiedSlotKeys.has(getSlotKey(quest))) {
-      occupiedSlotKeys.add(getSlotKey(quest));
-      keptQuests.push(quest);
+    const slotKey = getSlotKey(quest);
+    if (quest.status === 'swapped') {
+      slotsAwaitingReplacement.add(slotKey);
+    } else if (isUntouched(quest)) {
+      if (slotsAwaitingReplacement.has(slotKey) || !untouchedBySlot.has(slotKey)) {
+        untouchedBySlot.set(slotKey, quest);
+      }
+      slotsAwaitingReplacement.delete(slotKey);
     }
   }
-  return keptQuests;
+  for (const quest of quests) {
+    if (quest.status !== 'swapped' && !isUntouched(quest)) {
+      untouchedBySlot.delete(getSlotKey(quest));
+    }
+  }
+  const keptRows = new Set(untouchedBySlot.values());
+  return quests.filter(quest => !isUntouched(quest) || keptRows.has(quest));
+}
+
+/** An article that was unlocked or read again in memory keeps its stored times. */
+export function restoreArticleTimes(rows: ArticleState[], storedRows: ArticleState[]) {
+  const storedById = new Map(storedRows.map(row => [row.articleId, row]));
+  return rows.map(({ articleId, unlockedAt, readAt }) => ({
+    articleId,
+    unlockedAt: storedById.get(articleId)?.unlockedAt ?? unlockedAt,
+    readAt: storedById.get(articleId)?.readAt ?? readAt,
+  }));
 }

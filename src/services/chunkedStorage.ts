@@ -6,6 +6,12 @@ export const CHUNK_LENGTH = 100_000;
 const POINTER_PREFIX = 'chunks:';
 const CHUNK_KEY_SEPARATOR = '#';
 
+/**
+ * Invalid JSON both inside and outside a string. Without it, the neighbours of a missing chunk can
+ * join into valid JSON and hide the loss.
+ */
+const MISSING_CHUNK_TEXT = '\n<missing chunk>\n';
+
 /** Each chunk index has two slots, so a write never replaces a chunk that the pointer names. */
 interface Chunk {
   slot: string;
@@ -46,8 +52,7 @@ export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage 
   }
 
   async function readChunk(chunkKey: string): Promise<string> {
-    // A missing chunk yields truncated text, which the caller's validation treats as damaged.
-    const text = (await storage.get(chunkKey)) ?? '';
+    const text = (await storage.get(chunkKey)) ?? MISSING_CHUNK_TEXT;
     chunkCache.set(chunkKey, text);
     return text;
   }

@@ -1,15 +1,10 @@
 import type { KeyValueStorage } from '../../services/storage';
 import { createTaskQueue } from '../../services/taskQueue';
 import type { Records } from '../../types/records';
-import { KEY_PREFIX, type ReadFailure } from './envelope';
+import { KEY_PREFIX, readEnvelope, type ReadFailure } from './envelope';
+import { mergeGroup } from './mergeGroup';
 import { readGroup, type GroupSnapshot } from './readGroup';
-import {
-  EMPTY_RECORDS,
-  mapGroupRecords,
-  RECORD_FORMATS,
-  RECORD_GROUPS,
-  type RecordGroup,
-} from './recordFormats';
+import { EMPTY_RECORDS, mapGroupRecords, RECORD_GROUPS, type RecordGroup } from './recordFormats';
 import { writeGroup } from './writeGroup';
 
 export type StorageFailure = ReadFailure | 'writeFailed';
@@ -31,12 +26,19 @@ export interface Persistence {
   clear(store: RecordStore): Promise<void>;
 }
 
-function mergeGroup(group: RecordGroup, stored: Records, base: Records, current: Records) {
-  return mapGroupRecords(group, name =>
-    current[name] === base[name]
-      ? stored[name]
-      : RECORD_FORMATS[name].merge(stored[name], base[name], current[name]),
-  );
+async function canReadKeys(storage: KeyValueStorage, names: string[]): Promise<boolean> {
+  const results = await Promise.all(names.map(name => readEnvelope(storage, name)));
+  return results.every(result => result.status !== 'readFailed');
+}
+
+/** Attempts every removal, and rejects only if a key that `isSelected` remains afterwards. */
+async function removeKeys(storage: KeyValueStorage, isSelected: (key: string) => boolean) {
+  const keys = (await storage.keys()).filter(isSelected);
+  await Promise.allSettled(keys.map(key => storage.remove(key)));
+  const remainingKeys = (await storage.keys()).filter(isSelected);
+  if (remainingKeys.length > 0) {
+    throw new Error(`removeKeys: could not remove ${remainingKeys.join(', ')}`);
+  }
 }
 
 export function createPersistence(storage: KeyValueStorage): Persistence {
@@ -74,9 +76,18 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
         () => 'writeFailed',
       );
     }
+    // The failed keys are tried first, so that a failing retry does not parse a long history.
+    if (
+      snapshot.readFailure === 'newerVersion' ||
+      !(await canReadKeys(storage, snapshot.unreadNames))
+    ) {
+      return snapshot.readFailure;
+    }
     // No key of the group is written until all of them are read and merged into the store.
     const newSnapshot = await readGroup(storage, group);
     if (newSnapshot.readFailure) {
+      snapshot.readFailure = newSnapshot.readFailure;
+      snapshot.unreadNames = newSnapshot.unreadNames;
       return newSnapshot.readFailure;
     }
     setSnapshot(group, newSnapshot, store);
@@ -97,11 +108,8 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   async function clear(store: RecordStore): Promise<void> {
     // The Profile is removed last, so that an interrupted reset does not look finished.
     const profileKey = `${KEY_PREFIX}profile`;
-    const keys = await storage.keys();
-    const otherKeys = keys.filter(key => key.startsWith(KEY_PREFIX) && key !== profileKey);
-    for (const key of [...otherKeys, profileKey]) {
-      await storage.remove(key);
-    }
+    await removeKeys(storage, key => key.startsWith(KEY_PREFIX) && key !== profileKey);
+    await removeKeys(storage, key => key === profileKey);
     store.clearRecords();
     await load(store);
   }

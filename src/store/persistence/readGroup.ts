@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { rebuildProfile } from '../../rules/profile';
 import type { KeyValueStorage } from '../../services/storage';
 import type { RecordName, Records } from '../../types/records';
@@ -11,15 +12,34 @@ export interface GroupSnapshot {
   id: string;
   /** The value under each record's own key. `writeGroup` keeps it up to date. */
   savedRecords: Records;
+  /** The records of a write that reported failure. Any of its keys may have been written. */
+  unconfirmedRecords: Records | null;
   /** The values handed to the store: `savedRecords` as read, with the journal applied. */
   loadedRecords: Records;
   /** Damaged text by key name, to be copied aside before that key is written. */
   damagedTexts: Map<string, string>;
   hasJournal: boolean;
   readFailure: ReadFailure | null;
+  /** Names of the keys whose read was rejected. */
+  unreadNames: string[];
 }
 
-type Journal = Partial<Record<RecordName, unknown>>;
+const journalSchema = z.record(z.string(), z.unknown());
+
+/** Returns null if any part of `journalData` is invalid, because a change applies only whole. */
+function applyJournal(group: RecordGroup, records: Records, journalData: unknown): Records | null {
+  try {
+    const patches = journalSchema.parse(journalData);
+    const patchedRecords = mapGroupRecords(group, name =>
+      name in patches
+        ? RECORD_FORMATS[name].applyPatch(records[name], patches[name])
+        : records[name],
+    );
+    return { ...records, ...patchedRecords };
+  } catch {
+    return null;
+  }
+}
 
 /** A missing Profile beside a history is damage, not a fresh install. */
 function restoreMissingProfile(records: Records): Records {
@@ -63,29 +83,21 @@ export async function readGroup(
     return parsed.value;
   }
 
-  function parseJournal(): Journal | null {
-    const result = results.get(group.journalName);
-    if (result?.status !== 'present') {
-      return null;
-    }
-    if (typeof result.data !== 'object' || result.data === null) {
-      damagedTexts.set(group.journalName, result.text);
-      return {};
-    }
-    return result.data;
-  }
-
   const savedRecords = { ...EMPTY_RECORDS, ...mapGroupRecords(group, parseRecord) };
-  const journal = parseJournal();
-  const patchedRecords = mapGroupRecords(group, name =>
-    RECORD_FORMATS[name].applyPatch(savedRecords[name], journal?.[name]),
-  );
+  const journal = results.get(group.journalName);
+  const hasJournal = journal?.status === 'present';
+  const patchedRecords = hasJournal ? applyJournal(group, savedRecords, journal.data) : null;
+  if (hasJournal && !patchedRecords) {
+    damagedTexts.set(group.journalName, journal.text);
+  }
   return {
     id: createId(),
     savedRecords,
-    loadedRecords: restoreMissingProfile({ ...EMPTY_RECORDS, ...patchedRecords }),
+    unconfirmedRecords: null,
+    loadedRecords: restoreMissingProfile(patchedRecords ?? savedRecords),
     damagedTexts,
-    hasJournal: journal !== null,
+    hasJournal,
     readFailure: findReadFailure([...results.values()]),
+    unreadNames: [...results.keys()].filter(name => results.get(name)?.status === 'readFailed'),
   };
 }

@@ -8,24 +8,21 @@ export interface RecordFormat<Value> {
   parse(data: unknown): { value: Value; invalidRows: unknown[] } | null;
   /** Returns the JSON-serialisable difference that turns `base` into `current`. */
   createPatch(base: Value, current: Value): unknown;
-  /** Idempotent. Returns `value` unchanged if `patch` is absent or invalid. */
+  /** Idempotent. Throws if `patch` is invalid. */
   applyPatch(value: Value, patch: unknown): Value;
   /** Three-way merge: applies to `stored` what changed from `base` to `current`. */
   merge(stored: Value, base: Value, current: Value): Value;
 }
 
-export function createDocumentFormat<Value>(
-  schema: z.ZodMiniType<Value>,
-  merge: RecordFormat<Value>['merge'] = (_stored, _base, current) => current,
-): RecordFormat<Value> {
+export function createDocumentFormat<Value>(schema: z.ZodMiniType<Value>): RecordFormat<Value> {
   return {
     parse(data) {
       const result = schema.safeParse(data);
       return result.success ? { value: result.data, invalidRows: [] } : null;
     },
     createPatch: (_base, current) => current,
-    applyPatch: (value, patch) => schema.safeParse(patch).data ?? value,
-    merge,
+    applyPatch: (_value, patch) => schema.parse(patch),
+    merge: (_stored, _base, current) => current,
   };
 }
 
@@ -82,10 +79,7 @@ export function createCollectionFormat<Row>(
   return {
     parse,
     createPatch,
-    applyPatch(rows, patch) {
-      const result = patchSchema.safeParse(patch);
-      return result.success ? applyRowPatch(rows, result.data) : rows;
-    },
+    applyPatch: (rows, patch) => applyRowPatch(rows, patchSchema.parse(patch)),
     merge: (stored, base, current) =>
       resolveConflicts(applyRowPatch(stored, createPatch(base, current)), stored),
   };

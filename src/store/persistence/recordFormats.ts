@@ -1,4 +1,4 @@
-import { mergeProfiles, removeDuplicateSlots } from '../../rules/recordMerge';
+import { removeDuplicateSlots, restoreArticleTimes } from '../../rules/recordMerge';
 import { getAchievementId, getArticleId, getId, upsertRows } from '../../rules/rows';
 import { diaryDraftSchema, diaryEntrySchema } from '../../types/diary';
 import { INITIAL_POMODORO_TIMER, pomodoroTimerSchema } from '../../types/pomodoro';
@@ -26,13 +26,10 @@ export const EMPTY_RECORDS: Records = {
 };
 
 export const RECORD_FORMATS: { [Name in RecordName]: RecordFormat<Records[Name]> } = {
-  profile: createDocumentFormat<Profile | null>(profileSchema, mergeProfiles),
+  profile: createDocumentFormat<Profile | null>(profileSchema),
   dailyQuests: createCollectionFormat(dailyQuestSchema, getId, removeDuplicateSlots),
   techniqueSessions: createCollectionFormat(techniqueSessionSchema, getId),
-  articleStates: createCollectionFormat(articleStateSchema, getArticleId, (merged, stored) => {
-    const storedReadRows = stored.filter(row => row.readAt !== null);
-    return upsertRows(merged, storedReadRows, getArticleId);
-  }),
+  articleStates: createCollectionFormat(articleStateSchema, getArticleId, restoreArticleTimes),
   achievementsEarned: createCollectionFormat(
     achievementEarnedSchema,
     getAchievementId,

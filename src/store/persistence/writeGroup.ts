@@ -27,14 +27,12 @@ async function setAsideDamagedTexts(
  * A change to several keys goes to the journal first. `readGroup` re-applies a journal that it
  * finds, so an interrupted change is seen whole or not at all.
  */
-export async function writeGroup(
+async function writeChanges(
   storage: KeyValueStorage,
   group: RecordGroup,
   snapshot: GroupSnapshot,
   records: Records,
 ): Promise<void> {
-  await setAsideDamagedTexts(storage, group, snapshot);
-
   const { savedRecords } = snapshot;
   const changedNames = group.recordNames.filter(name => records[name] !== savedRecords[name]);
   if (changedNames.length > 1 || snapshot.hasJournal) {
@@ -55,4 +53,21 @@ export async function writeGroup(
     await writeEnvelope(storage, group.journalName, null);
     snapshot.hasJournal = false;
   }
+}
+
+/** Brings the keys of `group` up to date with `records`. Rejects if a write fails. */
+export async function writeGroup(
+  storage: KeyValueStorage,
+  group: RecordGroup,
+  snapshot: GroupSnapshot,
+  records: Records,
+): Promise<void> {
+  await setAsideDamagedTexts(storage, group, snapshot);
+  // A rejected write may have taken effect. Repeating it makes `savedRecords` accurate again.
+  if (snapshot.unconfirmedRecords) {
+    await writeChanges(storage, group, snapshot, snapshot.unconfirmedRecords);
+  }
+  snapshot.unconfirmedRecords = records;
+  await writeChanges(storage, group, snapshot, records);
+  snapshot.unconfirmedRecords = null;
 }
