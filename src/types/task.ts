@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { timestampSchema } from './fields';
+import { countSchema, timestampSchema } from './fields';
 
 export const QUADRANTS = [1, 2, 3, 4] as const;
 export const KANBAN_COLUMNS = ['todo', 'doing', 'done'] as const;
@@ -12,8 +12,14 @@ export const taskItemSchema = z.object({
   column: z.nullable(z.enum(KANBAN_COLUMNS)),
   done: z.boolean(),
   createdAt: timestampSchema,
+  /** A lane lists its tasks in descending rank. */
+  rank: z.prefault(countSchema, 0),
 });
 
 export type TaskItem = z.infer<typeof taskItemSchema>;
 export type Quadrant = (typeof QUADRANTS)[number];
 export type KanbanColumn = (typeof KANBAN_COLUMNS)[number];
+export type BoardName = TaskItem['board'];
+
+/** A lane is one list of a board: a quadrant of the matrix or a Kanban column. */
+export type LaneId = Quadrant | KanbanColumn;
