@@ -35,6 +35,10 @@ export function isTaskDone(task: TaskItem): boolean {
   return task.board === 'matrix' ? task.done : task.column === 'done';
 }
 
+function getRank(task: TaskItem): number {
+  return task.rank ?? 0;
+}
+
 function compareDescending(first: string, second: string): number {
   return Number(first < second) - Number(first > second);
 }
@@ -45,7 +49,7 @@ export function listLaneTasks(tasks: TaskItem[], laneId: LaneId): TaskItem[] {
     .filter(task => getLaneId(task) === laneId)
     .sort(
       (first, second) =>
-        second.rank - first.rank ||
+        getRank(second) - getRank(first) ||
         compareDescending(first.createdAt, second.createdAt) ||
         compareDescending(first.id, second.id),
     );
@@ -57,7 +61,7 @@ export function placeTask(
   laneId: LaneId,
   tasks: TaskItem[],
 ): TaskItem {
-  const rank = tasks.reduce((maxRank, other) => Math.max(maxRank, other.rank), 0) + 1;
+  const rank = tasks.reduce((maxRank, other) => Math.max(maxRank, getRank(other)), 0) + 1;
   return typeof laneId === 'number'
     ? { ...task, rank, board: 'matrix', quadrant: laneId, column: null }
     : { ...task, rank, board: 'kanban', quadrant: null, column: laneId, done: laneId === 'done' };

@@ -12,8 +12,8 @@ export const taskItemSchema = z.object({
   column: z.nullable(z.enum(KANBAN_COLUMNS)),
   done: z.boolean(),
   createdAt: timestampSchema,
-  /** A lane lists its tasks in descending rank. */
-  rank: z.prefault(countSchema, 0),
+  /** A lane lists its tasks in descending rank. An absent rank counts as 0. */
+  rank: z.optional(countSchema),
 });
 
 export type TaskItem = z.infer<typeof taskItemSchema>;

@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppDispatch } from '../../hooks/store';
 import { TASK_NOUNS } from '../../rules/tasks';
 import { addTask, moveTask } from '../../store/tasks/thunks';
-import { SCREEN_PADDING } from '../../theme/spacing';
 import { IconButton } from '../common/IconButton';
 import { TaskEditor } from './editor/TaskEditor';
 import { useEditorTarget } from './editor/useEditorTarget';
@@ -67,5 +66,5 @@ export function Board({ board }: { board: BoardDefinition }) {
 }
 
 const styles = StyleSheet.create({
-  addButton: { position: 'absolute', right: SCREEN_PADDING, bottom: SCREEN_PADDING },
+  addButton: { position: 'absolute', right: 24, bottom: 20 },
 });

@@ -34,6 +34,8 @@ export const Lane = memo(function LaneView(props: LaneProps) {
   const { colors, tones } = useTheme();
   const tasks = useAppSelector(state => selectLaneTasks(state, lane.id), shallowEqual);
   const listRef = useRef<FlatList<TaskItem>>(null);
+  const laneIndex = board.lanes.indexOf(lane);
+  const isUnderAddButton = layout.arrangement === 'row' || laneIndex === board.lanes.length - 1;
   const backgroundColor = board.name === 'matrix' ? tones[lane.tone].tint : colors.segmentTrack;
 
   useEffect(() => {
@@ -69,15 +71,14 @@ export const Lane = memo(function LaneView(props: LaneProps) {
         ListEmptyComponent={<EmptyLane board={board} lane={lane} onAddTask={onAddTask} />}
         initialNumToRender={FIRST_BATCH_SIZE}
         maxToRenderPerBatch={6}
-        windowSize={3}
-        contentContainerStyle={[styles.content, tasks.length > 0 && styles.buttonClearance]}
+        windowSize={5}
+        contentContainerStyle={[
+          styles.content,
+          tasks.length > 0 && isUnderAddButton && styles.buttonClearance,
+        ]}
       />
       {drag.liftedTask && (
-        <DropHighlight
-          laneIndex={board.lanes.indexOf(lane)}
-          targetIndex={drag.targetIndex}
-          tone={lane.tone}
-        />
+        <DropHighlight laneIndex={laneIndex} targetIndex={drag.targetIndex} tone={lane.tone} />
       )}
     </View>
   );

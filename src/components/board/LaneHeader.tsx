@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatInteger } from '../../rules/formatting';
 import { TASK_NOUNS } from '../../rules/tasks';
+import { MIN_TOUCH_TARGET } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import type { BoardDefinition, LaneDefinition } from './types';
@@ -34,7 +35,14 @@ export function LaneHeader({ board, lane, taskCount }: LaneHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 10 },
+  header: {
+    minHeight: MIN_TOUCH_TARGET,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 10,
+  },
   titles: {
     flexGrow: 1,
     flexShrink: 1,
@@ -42,7 +50,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
-    paddingTop: 12,
-    paddingBottom: 4,
   },
 });

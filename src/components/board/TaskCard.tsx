@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { Arrangement } from '../../rules/boardLayout';
 import { isTaskDone } from '../../rules/tasks';
@@ -49,7 +49,13 @@ export function TaskCard({ task, arrangement, onOpen }: TaskCardProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', borderRadius: radii.block, backgroundColor: colors.card },
+  card: {
+    flexDirection: 'row',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    borderRadius: radii.block,
+    backgroundColor: colors.card,
+  },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   besideCheckbox: { paddingVertical: 8, paddingRight: 6 },
   fullWidth: { padding: 14 },

@@ -64,7 +64,7 @@ export function createDragGesture(options: DragGestureOptions) {
         position.set({ ...current, pointer: { x: absoluteX - pageX, y: absoluteY - pageY } });
       }
     })
-    .onEnd((_event, isReleased) => {
+    .onFinalize((_event, isReleased) => {
       'worklet';
       const current = position.get();
       if (current?.taskId !== taskId) {

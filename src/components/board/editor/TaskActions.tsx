@@ -4,11 +4,12 @@ import type { TaskItem } from '../../../types/task';
 import { AppText } from '../../common/AppText';
 import { ListRow } from '../../common/ListRow';
 import type { LaneDefinition } from '../types';
+import { MoveButton } from './MoveButton';
 
 interface TaskActionsProps {
   lanes: LaneDefinition[];
   task: TaskItem;
-  /** False while the sheet slides out, when a second tap would land on a different row. */
+  /** False while the sheet slides out, when a second tap would land on another control. */
   isEnabled: boolean;
   onMove(taskId: string, lane: LaneDefinition): void;
   onDelete(taskId: string): void;
@@ -24,21 +25,17 @@ export function TaskActions({ lanes, task, isEnabled, onMove, onDelete }: TaskAc
       <AppText variant="small" color="secondaryText">
         {`You can also hold a ${taskNoun} and drag it.`}
       </AppText>
-      <View style={styles.rows}>
-        {lanes.map(lane => {
-          const isCurrent = lane.id === getLaneId(task);
-          return (
-            <ListRow
-              key={lane.id}
-              testID={`move-${lane.id}`}
-              icon={isCurrent ? 'arrow-collapse-up' : lane.icon}
-              tone={isCurrent ? 'neutral' : lane.tone}
-              title={isCurrent ? `Top of ${lane.title}` : lane.title}
-              accessibilityLabel={`Move to ${isCurrent ? 'top of ' : ''}${lane.title}`}
-              onPress={() => onMove(task.id, lane)}
-            />
-          );
-        })}
+      <View style={styles.moveButtons}>
+        {lanes.map(lane => (
+          <MoveButton
+            key={lane.id}
+            lane={lane}
+            isCurrent={lane.id === getLaneId(task)}
+            onPress={() => onMove(task.id, lane)}
+          />
+        ))}
+      </View>
+      <View style={styles.deleteRow}>
         <ListRow
           testID="task-delete"
           icon="trash-can-outline"
@@ -53,6 +50,7 @@ export function TaskActions({ lanes, task, isEnabled, onMove, onDelete }: TaskAc
 
 const styles = StyleSheet.create({
   disabled: { pointerEvents: 'none' },
-  // Cancels the padding of ListRow, so that the icons align with the title field.
-  rows: { marginTop: 4, marginHorizontal: -14 },
+  moveButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginVertical: 8 },
+  // Cancels the padding of ListRow, so that its icon aligns with the buttons.
+  deleteRow: { marginHorizontal: -14 },
 });

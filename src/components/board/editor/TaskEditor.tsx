@@ -80,7 +80,8 @@ export function TaskEditor(props: TaskEditorProps) {
         label="Title"
         placeholder="What needs doing?"
         value={text}
-        onChangeText={changeText}
+        // Autocorrect can report a change after a save, which must not start a new draft.
+        onChangeText={isVisible ? changeText : undefined}
         characterLimit={MAX_TITLE_LENGTH}
         error={error}
         autoFocus={isNew}
