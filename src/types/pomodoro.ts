@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import { countSchema, timestampSchema } from './fields';
 
+export const POMODORO_PHASES = ['work', 'shortBreak', 'longBreak'] as const;
+
 const cycleFields = {
-  phase: z.enum(['work', 'shortBreak', 'longBreak']),
+  phase: z.enum(POMODORO_PHASES),
   /** Work blocks finished since the last long break. */
   completedBlockCount: countSchema,
 };

@@ -1,3 +1,60 @@
+import { getRemainingMs } from '../../rules/pomodoro';
+import { createTaskQueue } from '../../services/taskQueue';
+import { appActivated, progressReset } from '../events';
 import type { StartListening } from '../types';
+import { cancelAlert, refreshAlert, scheduleAlert } from './alertThunks';
+import { selectTimer } from './selectors';
+import { alertRetried, timerChanged } from './slice';
+import { checkTimer } from './thunks';
 
-export function registerPomodoroListeners(_startListening: StartListening): void {}
+const CLOCK_CHECK_INTERVAL_MS = 1000;
+
+function registerClockListener(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) => selectTimer(state) !== selectTimer(previousState),
+    effect: async (_action, { dispatch, getState, cancelActiveListeners, condition }) => {
+      cancelActiveListeners();
+      const timer = selectTimer(getState());
+      while (timer.status === 'running' && selectTimer(getState()) === timer) {
+        const remainingMs = getRemainingMs(timer, Date.now());
+        // JS timers stop while the device is locked, so activation also ends the wait.
+        await condition(appActivated.match, Math.min(remainingMs, CLOCK_CHECK_INTERVAL_MS));
+        dispatch(checkTimer(remainingMs));
+      }
+    },
+  });
+}
+
+/** `blockEnded` has no listener here: the alert of that block is about to fire and must stay. */
+function registerAlertListeners(startListening: StartListening): void {
+  // Scheduling can wait on a permission prompt, and a later cancellation must not overtake it.
+  const enqueueTask = createTaskQueue();
+
+  startListening({
+    actionCreator: timerChanged,
+    effect: async ({ payload: timer }, { dispatch, getOriginalState }) => {
+      if (timer.status === 'running') {
+        await enqueueTask(() => dispatch(scheduleAlert()));
+      } else if (selectTimer(getOriginalState()).status === 'running') {
+        await enqueueTask(() => dispatch(cancelAlert()));
+      }
+    },
+  });
+  startListening({
+    actionCreator: alertRetried,
+    effect: (_action, { dispatch }) => enqueueTask(() => dispatch(scheduleAlert())),
+  });
+  startListening({
+    actionCreator: appActivated,
+    effect: (_action, { dispatch }) => enqueueTask(() => dispatch(refreshAlert())),
+  });
+  startListening({
+    actionCreator: progressReset,
+    effect: (_action, { dispatch }) => enqueueTask(() => dispatch(cancelAlert())),
+  });
+}
+
+export function registerPomodoroListeners(startListening: StartListening): void {
+  registerClockListener(startListening);
+  registerAlertListeners(startListening);
+}

@@ -1,0 +1,114 @@
+import { resetProgress } from '../../src/store/persistence/thunks';
+import { runTimerCommand, startTimer } from '../../src/store/pomodoro/thunks';
+import { activateAfter, launchRunningTimer, MINUTE_MS } from '../support/pomodoro';
+import { createDiaryRecord, NOW } from '../support/records';
+import { flushPromises } from '../support/store';
+
+const END_TIME = new Date(NOW.getTime() + 25 * MINUTE_MS);
+
+function denyNotifications({ reminders, timerAlert }) {
+  reminders.permissionResult = 'denied';
+  timerAlert.result = 'denied';
+}
+
+test('the alert is set for the end time and holds no text of the user', async () => {
+  const { services } = await launchRunningTimer({
+    records: { diaryEntries: [createDiaryRecord()] },
+  });
+
+  expect(services.timerAlert.scheduled).toEqual({
+    time: END_TIME,
+    text: 'Your work block is done. A break is waiting.',
+  });
+});
+
+test('starting twice sets one alert', async () => {
+  const { store, services } = await launchRunningTimer();
+  store.dispatch(startTimer());
+  await flushPromises();
+
+  expect(services.timerAlert.set).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['pausing', runTimerCommand({ type: 'pause' })],
+  ['resetting the block', runTimerCommand({ type: 'reset' })],
+  ['switching to a break', runTimerCommand({ type: 'selectPhase', phase: 'shortBreak' })],
+  ['resetting all progress', resetProgress()],
+])('%s cancels the alert', async (_name, thunk) => {
+  const { store, services } = await launchRunningTimer();
+  store.dispatch(thunk);
+  await flushPromises();
+
+  expect(services.timerAlert.scheduled).toBeNull();
+});
+
+test('the natural end of a block does not cancel its alert', async () => {
+  const { services } = await launchRunningTimer();
+  await jest.advanceTimersByTimeAsync(25 * MINUTE_MS);
+
+  expect(services.timerAlert.cancel).not.toHaveBeenCalled();
+});
+
+test('activation just before the end does not replace the alert', async () => {
+  const app = await launchRunningTimer();
+  await activateAfter(app, 25 * MINUTE_MS - 2000);
+
+  expect(app.services.timerAlert.set).toHaveBeenCalledTimes(1);
+});
+
+test('the alert moves with a clock that steps back', async () => {
+  const app = await launchRunningTimer();
+  await activateAfter(app, -60 * MINUTE_MS);
+
+  expect(app.services.timerAlert.scheduled.time).toEqual(new Date(Date.now() + 25 * MINUTE_MS));
+});
+
+test('a pause during the permission prompt leaves no alert', async () => {
+  const { store, services } = await launchRunningTimer({
+    configureServices({ timerAlert }) {
+      timerAlert.set.mockImplementationOnce(async (time, text) => {
+        await new Promise(resolve => setTimeout(resolve, 5000));
+        return timerAlert.set(time, text);
+      });
+    },
+  });
+  store.dispatch(runTimerCommand({ type: 'pause' }));
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(services.timerAlert.scheduled).toBeNull();
+});
+
+test('activation after a denial does not prompt again', async () => {
+  const app = await launchRunningTimer({ configureServices: denyNotifications });
+  await activateAfter(app, MINUTE_MS);
+
+  expect(app.services.timerAlert.set).toHaveBeenCalledTimes(1);
+});
+
+test('permission granted in the system settings sets the alert on activation', async () => {
+  const app = await launchRunningTimer({ configureServices: denyNotifications });
+  app.services.reminders.permissionResult = 'granted';
+  app.services.timerAlert.result = 'exact';
+  await activateAfter(app, MINUTE_MS);
+
+  expect(app.services.timerAlert.scheduled.time).toEqual(END_TIME);
+});
+
+test('a block still ends if setting its alert rejects', async () => {
+  const app = await launchRunningTimer({
+    configureServices: ({ timerAlert }) => timerAlert.set.mockRejectedValue(new Error('Injected')),
+  });
+  await activateAfter(app, 25 * MINUTE_MS);
+
+  expect(app.store.getState().techniqueSessions).toHaveLength(1);
+});
+
+test('a rejected cancellation warns that the alert may still sound', async () => {
+  const { store, services } = await launchRunningTimer();
+  services.timerAlert.cancel.mockRejectedValue(new Error('Injected'));
+  store.dispatch(runTimerCommand({ type: 'pause' }));
+  await flushPromises();
+
+  expect(store.getState().feedback.toast.message).toContain('alert may still sound');
+});
