@@ -4,6 +4,15 @@ import { createRangeSchema, timestampSchema } from './fields';
 export const MIN_INTENSITY = 0;
 export const MAX_INTENSITY = 100;
 
+export const DIARY_TEXT_FIELD_NAMES = [
+  'situation',
+  'thought',
+  'emotion',
+  'evidenceFor',
+  'evidenceAgainst',
+  'balancedThought',
+] as const;
+
 const intensitySchema = createRangeSchema(MIN_INTENSITY, MAX_INTENSITY);
 
 const sharedFields = {
@@ -34,3 +43,6 @@ export const diaryDraftSchema = z.object({
 
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 export type DiaryDraft = z.infer<typeof diaryDraftSchema>;
+export type DiaryTextFieldName = (typeof DIARY_TEXT_FIELD_NAMES)[number];
+export type IntensityFieldName = 'intensityBefore' | 'intensityAfter';
+export type DiaryFieldName = DiaryTextFieldName | IntensityFieldName;

@@ -1,5 +1,25 @@
-import { createReducer } from '@reduxjs/toolkit';
+import { createAction, createReducer, freeze, isAnyOf, original } from '@reduxjs/toolkit';
+import { getId } from '../../rules/rows';
 import type { DiaryDraft, DiaryEntry } from '../../types/diary';
+import { upsertDraftRows } from '../upsertDraftRows';
 
-export const diaryEntriesReducer = createReducer<DiaryEntry[]>([], () => {});
-export const diaryDraftsReducer = createReducer<DiaryDraft[]>([], () => {});
+export const entrySaved = createAction<DiaryEntry>('diary/entrySaved');
+export const entryDeleted = createAction<{ id: string }>('diary/entryDeleted');
+export const draftChanged = createAction<DiaryDraft>('diary/draftChanged');
+export const draftDiscarded = createAction<{ id: string }>('diary/draftDiscarded');
+
+export const diaryEntriesReducer = createReducer<DiaryEntry[]>([], builder => {
+  builder
+    .addCase(entrySaved, (entries, { payload }) => upsertDraftRows(entries, [payload], getId))
+    .addCase(entryDeleted, (entries, { payload }) =>
+      freeze(original(entries).filter(entry => entry.id !== payload.id)),
+    );
+});
+
+export const diaryDraftsReducer = createReducer<DiaryDraft[]>([], builder => {
+  builder
+    .addCase(draftChanged, (drafts, { payload }) => upsertDraftRows(drafts, [payload], getId))
+    .addMatcher(isAnyOf(entrySaved, entryDeleted, draftDiscarded), (drafts, { payload }) =>
+      drafts.filter(draft => draft.id !== payload.id),
+    );
+});
