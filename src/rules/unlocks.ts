@@ -1,10 +1,16 @@
 import type { Article, UnlockRule } from '../types/content';
 import type { ArticleState } from '../types/progress';
+import { formatCount } from './formatting';
 import type { DoneQuestCounts } from './questSets';
 
 /** Returns the number of done quests that count towards `rule`. */
 export function getUnlockProgress(rule: UnlockRule, counts: DoneQuestCounts): number {
   return rule.type === 'category' ? counts.byCategory[rule.category] : counts.total;
+}
+
+/** Formats what `rule` requires: "10 quests", "3 physical quests". */
+export function formatRequirement({ category, count }: UnlockRule): string {
+  return formatCount(count, category ? `${category} quest` : 'quest');
 }
 
 /** Returns a new state row for each article whose rule `counts` meets for the first time. */
