@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { contentColumn, SCREEN_PADDING } from '../../../theme/spacing';
+import { TOPICS } from '../../../types/content';
+import { Hills } from '../map/Hills';
+import { MapLegend } from '../map/MapLegend';
+import { MapRow } from '../map/MapRow';
+
+/** Used until the first layout event. */
+const INITIAL_WIDTH = 390;
+
+export function KnowledgeMap() {
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Hills />
+      <View style={styles.column} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        {TOPICS.map((topic, index) => (
+          <MapRow key={topic} topic={topic} index={index} mapWidth={width} />
+        ))}
+        <MapLegend />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  column: { ...contentColumn, paddingTop: 12, paddingBottom: SCREEN_PADDING },
+});
