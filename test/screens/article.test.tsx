@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { getArticle } from '../../src/content/articles';
 import { MarkdownBody } from '../../src/screens/ArticleScreen/sections/MarkdownBody';
 import { fonts } from '../../src/theme/typography';
-import { pressTestId, renderApp } from '../support/app';
+import { pressButton, pressTestId, renderApp } from '../support/app';
 import { createArticleRecord } from '../support/articles';
 
 const CRISIS_TEXT = /^In a crisis.*emergency number/;
@@ -67,10 +67,11 @@ test('the next unread article replaces the current one in the stack', async () =
   expect(screen.getByRole('heading', { name: 'Anxiety' })).toBeOnTheScreen();
 });
 
-test('an article offers its related technique', async () => {
+test('the related technique opens in the Player', async () => {
   await openArticle('during-a-panic-attack');
+  await pressButton(/^Breathing for panic/);
 
-  expect(screen.getByRole('button', { name: /^Breathing for panic/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Breathing for panic' })).toBeOnTheScreen();
 });
 
 describe('Markdown', () => {
