@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Fourleaf</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" type="image/png" href="./favicon.png" />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
