@@ -86,6 +86,11 @@ module.exports = [
         'error',
         { patterns: [...sourceImportPatterns, nativeLibraryPattern] },
       ],
+    },
+  },
+  {
+    files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    rules: {
       'no-restricted-globals': [
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'].map(name => ({
@@ -100,7 +105,7 @@ module.exports = [
           property,
           message: networkMessage,
         })),
-        ...['toSorted', 'groupBy', 'fromAsync', 'randomUUID'].map(property => ({
+        ...['toSorted', 'groupBy', 'fromAsync', 'randomUUID', 'structuredClone'].map(property => ({
           property,
           message: hermesMessage,
         })),
