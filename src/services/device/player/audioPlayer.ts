@@ -9,16 +9,11 @@ export interface DevicePlayer extends AudioPlayer {
   stopFromRemote(): Promise<void>;
 }
 
-interface TrackHandle {
-  reporter: TrackReporter;
-  pendingSeekCount: number;
-}
-
 export function createAudioPlayer(nativePlayer: NativePlayer): DevicePlayer {
   const enqueueTask = createTaskQueue();
   const listeners = new Set<(event: PlayerEvent) => void>();
   /** Changes synchronously in `load` and `stop`, ahead of the queued native calls. */
-  let currentTrack: TrackHandle | null = null;
+  let currentTrack: TrackReporter | null = null;
   let volume = 1;
 
   function emitEvent(event: PlayerEvent): void {
@@ -26,7 +21,7 @@ export function createAudioPlayer(nativePlayer: NativePlayer): DevicePlayer {
   }
 
   /** Skips `command` if there is no track, or if the track is replaced while `command` waits. */
-  function enqueueTrackCommand(command: (track: TrackHandle) => Promise<void>): Promise<void> {
+  function enqueueTrackCommand(command: (track: TrackReporter) => Promise<void>): Promise<void> {
     const track = currentTrack;
     return enqueueTask(async () => {
       if (track && track === currentTrack) {
@@ -37,20 +32,17 @@ export function createAudioPlayer(nativePlayer: NativePlayer): DevicePlayer {
 
   /** Native events name no track and can arrive late, so the status is read back in the queue. */
   function refreshStatus(): void {
-    enqueueTrackCommand(async ({ reporter }) => {
-      reporter.reportStatus(await nativePlayer.readStatus().catch(() => 'error' as const));
+    enqueueTrackCommand(async track => {
+      track.reportStatus(await nativePlayer.readStatus().catch(() => 'error' as const));
     });
   }
 
   function load(audioTrack: AudioTrack): Promise<void> {
-    const track: TrackHandle = {
-      pendingSeekCount: 0,
-      reporter: createTrackReporter(event => {
-        if (track === currentTrack) {
-          emitEvent(event);
-        }
-      }),
-    };
+    const track = createTrackReporter(event => {
+      if (track === currentTrack) {
+        emitEvent(event);
+      }
+    });
     currentTrack = track;
     return enqueueTrackCommand(async () => {
       try {
@@ -67,24 +59,11 @@ export function createAudioPlayer(nativePlayer: NativePlayer): DevicePlayer {
   }
 
   function play(): Promise<void> {
-    return enqueueTrackCommand(async ({ reporter }) => {
+    return enqueueTrackCommand(async track => {
       await nativePlayer.play();
-      reporter.recordPlayRequest();
+      track.recordPlayRequest();
       refreshStatus();
     });
-  }
-
-  async function seekTo(positionSeconds: number): Promise<void> {
-    const track = currentTrack;
-    if (!track) {
-      return;
-    }
-    track.pendingSeekCount += 1;
-    try {
-      await enqueueTrackCommand(() => nativePlayer.seekTo(positionSeconds));
-    } finally {
-      track.pendingSeekCount -= 1;
-    }
   }
 
   function stop(): Promise<void> {
@@ -93,19 +72,16 @@ export function createAudioPlayer(nativePlayer: NativePlayer): DevicePlayer {
   }
 
   nativePlayer.addStatusListener(refreshStatus);
-  nativePlayer.addProgressListener(positionSeconds => {
-    // A position sampled before a pending seek is already stale.
-    if (currentTrack?.pendingSeekCount === 0) {
-      currentTrack.reporter.reportProgress(positionSeconds);
-    }
-  });
+  nativePlayer.addProgressListener(positionSeconds =>
+    currentTrack?.reportProgress(positionSeconds),
+  );
 
   return {
     load,
     play,
-    seekTo,
     stop,
     pause: () => enqueueTrackCommand(nativePlayer.pause),
+    seekTo: positionSeconds => enqueueTrackCommand(() => nativePlayer.seekTo(positionSeconds)),
     setVolume(nextVolume) {
       volume = nextVolume;
       return enqueueTrackCommand(() => nativePlayer.setVolume(volume));
