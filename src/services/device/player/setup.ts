@@ -1,9 +1,9 @@
 import type { PlatformOSType } from 'react-native';
+import { SEEK_BACK_SECONDS } from '../../../rules/playbackPosition';
 
 export type TrackPlayerLibrary = typeof import('react-native-track-player');
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
-const JUMP_BACKWARD_SECONDS = 15;
 
 /** The native player outlives a JavaScript reload and rejects a second setup. */
 function isAlreadyInitializedError(error: unknown): boolean {
@@ -30,7 +30,7 @@ export async function setUpPlayer(library: TrackPlayerLibrary, platform: Platfor
   await trackPlayer.updateOptions({
     capabilities: [Capability.Play, Capability.Pause, Capability.JumpBackward, Capability.Stop],
     compactCapabilities: [Capability.Play, Capability.Pause, Capability.JumpBackward],
-    backwardJumpInterval: JUMP_BACKWARD_SECONDS,
+    backwardJumpInterval: SEEK_BACK_SECONDS,
     progressUpdateEventInterval: PROGRESS_INTERVAL_SECONDS,
     android: {
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.StopPlaybackAndRemoveNotification,
