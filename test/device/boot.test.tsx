@@ -1,7 +1,7 @@
+import { registerAsset } from '@react-native/assets-registry/registry';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { registerAsset } from 'react-native/Libraries/Image/AssetRegistry';
 import { name as appName } from '../../app.json';
 import { CHUNK_LENGTH } from '../../src/services/chunkedStorage';
 import { PANIC_URL } from '../../src/services/links';
