@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { createMemoryStorage } from '../standIns/memoryStorage';
-import { flushPromises, launchStore } from './store';
+import { cancelTimers, flushPromises, launchStore } from './store';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
@@ -32,7 +32,7 @@ export async function restartApp(app, options = {}) {
   await act(flushPromises);
   const storage = createMemoryStorage(app.storage.values);
   screen.unmount();
-  jest.clearAllTimers();
+  cancelTimers();
   return renderApp({ storage, ...options });
 }
 

@@ -17,6 +17,13 @@ export async function flushPromises() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
+/** `jest.clearAllTimers` alone would also rewind the fake clock. */
+export function cancelTimers() {
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+}
+
 /** Storage that holds a default Profile and `records`. */
 export function createSeededStorage(records = {}) {
   return createMemoryStorage(serializeRecords({ profile: createProfileRecord(), ...records }));
@@ -38,7 +45,7 @@ export async function launchStore({
 /** Simulates a kill and a cold start: a new store on a copy of what `app` has written. */
 export async function restartStore(app, options = {}) {
   await flushPromises();
-  jest.clearAllTimers();
+  cancelTimers();
   return launchStore({ storage: createMemoryStorage(app.storage.values), ...options });
 }
 
