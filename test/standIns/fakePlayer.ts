@@ -1,6 +1,9 @@
 const PROGRESS_INTERVAL_MS = 250;
 
-/** Plays on Jest's timers. Set `failsOnLoad` or `neverStarts` to simulate a bad file. */
+/**
+ * Plays on Jest's timers. Set `failsOnLoad` or `neverStarts` to simulate a bad file, and
+ * `loadDurationMs` for a slow one. `stopProgress` stalls without an event, as a call does on Android.
+ */
 export function createFakePlayer() {
   const listeners = new Set();
   let progressTimer;
@@ -8,16 +11,21 @@ export function createFakePlayer() {
   const player = {
     failsOnLoad: false,
     neverStarts: false,
+    loadDurationMs: 0,
     track: null,
     isPlaying: false,
     positionSeconds: 0,
     volume: 1,
 
+    stopProgress,
     emitEvent(event) {
       [...listeners].forEach(listener => listener(event));
     },
     async load(track) {
       stopProgress();
+      if (player.loadDurationMs > 0) {
+        await new Promise(resolve => setTimeout(resolve, player.loadDurationMs));
+      }
       if (player.failsOnLoad) {
         throw new Error(`Injected load failure: source ${track.source}`);
       }

@@ -18,7 +18,6 @@ export function openRecording(
   listener: (event: RecordingEvent) => void,
 ): Recording {
   let state: 'loading' | 'loaded' | 'closed' = 'loading';
-  let pendingSeekCount = 0;
 
   function emitEvent(event: RecordingEvent): void {
     if (state !== 'closed') {
@@ -33,10 +32,9 @@ export function openRecording(
   }
 
   const unsubscribe = player.subscribe(event => {
-    // Until a load or a seek completes, events describe the previous track or position.
-    const isStale = state === 'loading' || (event.type === 'progress' && pendingSeekCount > 0);
-    if (!isStale) {
-      emitEvent(event);
+    // Until the load completes, events describe the previous track.
+    if (state === 'loaded') {
+      listener(event);
     }
   });
 
@@ -54,11 +52,7 @@ export function openRecording(
     play: () => runCommand(() => player.play()),
     pause: () => runCommand(() => player.pause()),
     setVolume: volume => runCommand(() => player.setVolume(volume)),
-    async seekTo(positionSeconds) {
-      pendingSeekCount += 1;
-      await runCommand(() => player.seekTo(positionSeconds));
-      pendingSeekCount -= 1;
-    },
+    seekTo: positionSeconds => runCommand(() => player.seekTo(positionSeconds)),
     close() {
       if (state !== 'closed') {
         state = 'closed';

@@ -69,7 +69,6 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
   }
 
   function switchToCaptions(): void {
-    applyElapsedTime();
     recording?.close();
     timeline = { ...timeline, audioStatus: 'failed' };
     onChange({ audioStatus: 'failed' });
@@ -87,6 +86,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
 
   // Timers stop while Android is locked, so these events alone must carry a guide to its end.
   function handleRecordingEvent(event: RecordingEvent): void {
+    applyElapsedTime();
     switch (event.type) {
       case 'loaded':
         recording?.setVolume(getVolume());
@@ -96,7 +96,6 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
         }
         break;
       case 'progress':
-        applyElapsedTime();
         if (timeline.audioStatus === 'loading') {
           onChange({ audioStatus: 'started' });
         }

@@ -1,0 +1,36 @@
+import { expect, getVisible, openWithRecords, tapTestId, test } from './support/fixtures';
+import { getAudioPosition, serveRecording } from './support/recordings';
+
+test('offline, Panic help starts the circle and its captions', async ({ page, context }) => {
+  await openWithRecords(page);
+  await context.setOffline(true);
+  await tapTestId(page, 'panic-help');
+
+  await expect(getVisible(page, 'breath-phase')).toHaveText('Inhale');
+  await expect(getVisible(page, 'breath-phase')).toHaveText('Exhale');
+  await expect(getVisible(page, 'caption')).toContainText(/out/i);
+});
+
+test('offline, Panic help plays its recording', async ({ page, context }) => {
+  await openWithRecords(page);
+  await serveRecording(page, 'panic_breathing.m4a', 240);
+  await context.setOffline(true);
+  await tapTestId(page, 'panic-help');
+
+  await expect.poll(() => getAudioPosition(page)).toBeGreaterThan(1);
+});
+
+test('the launcher link opens Panic help above Onboarding on a fresh install', async ({ page }) => {
+  await page.goto('/?screen=panic');
+  await expect(getVisible(page, 'breath-phase')).toBeVisible();
+  await tapTestId(page, 'back');
+
+  await expect(getVisible(page, 'onboarding-next')).toBeVisible();
+});
+
+test('the crisis line is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/?screen=panic');
+
+  await expect(page.getByText(/^Chest pain/)).toBeInViewport({ ratio: 1 });
+});
