@@ -35,7 +35,7 @@ function AnimatedCircle({
   );
 
   return (
-    <View aria-hidden style={styles.canvas}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Orb expansion={expansion} />
       <PhaseRing durations={arcDurations} progress={progress} />
     </View>
@@ -43,8 +43,3 @@ function AnimatedCircle({
 }
 
 export const CircleArt = memo(AnimatedCircle);
-
-const styles = StyleSheet.create({
-  // The corners of the knob's rotating square must not extend the scrollable area.
-  canvas: { position: 'absolute', inset: 0, overflow: 'hidden' },
-});

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   clamp,
   useAnimatedProps,
@@ -58,7 +58,7 @@ export function PhaseRing({
   }));
 
   return (
-    <>
+    <View style={styles.ring}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         <Path d={STARS_PATH} fill={accent} opacity={0.5} />
         {createArcs(durations).map(arc => (
@@ -80,6 +80,11 @@ export function PhaseRing({
           />
         </Svg>
       </Animated.View>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The corners of the knob's rotating square must not extend the scrollable area.
+  ring: { flex: 1, overflow: 'hidden' },
+});
