@@ -7,6 +7,7 @@ const transformedPackages = [
   'react-redux',
   'react-error-boundary',
   'immer',
+  'yaml',
 ];
 
 module.exports = {
