@@ -1,5 +1,4 @@
 import { getRemainingMs } from '../../rules/pomodoro';
-import { createTaskQueue } from '../../services/taskQueue';
 import { appActivated, progressReset } from '../events';
 import type { StartListening } from '../types';
 import { cancelAlert, refreshAlert, scheduleAlert } from './alertThunks';
@@ -27,30 +26,27 @@ function registerClockListener(startListening: StartListening): void {
 
 /** `blockEnded` has no listener here: the alert of that block is about to fire and must stay. */
 function registerAlertListeners(startListening: StartListening): void {
-  // Scheduling can wait on a permission prompt, and a later cancellation must not overtake it.
-  const enqueueTask = createTaskQueue();
-
   startListening({
     actionCreator: timerChanged,
     effect: async ({ payload: timer }, { dispatch, getOriginalState }) => {
       if (timer.status === 'running') {
-        await enqueueTask(() => dispatch(scheduleAlert()));
+        await dispatch(scheduleAlert());
       } else if (selectTimer(getOriginalState()).status === 'running') {
-        await enqueueTask(() => dispatch(cancelAlert()));
+        await dispatch(cancelAlert());
       }
     },
   });
   startListening({
     actionCreator: alertRetried,
-    effect: (_action, { dispatch }) => enqueueTask(() => dispatch(scheduleAlert())),
+    effect: (_action, { dispatch }) => dispatch(scheduleAlert()),
   });
   startListening({
     actionCreator: appActivated,
-    effect: (_action, { dispatch }) => enqueueTask(() => dispatch(refreshAlert())),
+    effect: (_action, { dispatch }) => dispatch(refreshAlert()),
   });
   startListening({
     actionCreator: progressReset,
-    effect: (_action, { dispatch }) => enqueueTask(() => dispatch(cancelAlert())),
+    effect: (_action, { dispatch }) => dispatch(cancelAlert()),
   });
 }
 
