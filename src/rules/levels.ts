@@ -1,3 +1,5 @@
+import type { Category, CategoryCounts } from '../types/category';
+
 const XP_STEP = 100;
 
 export interface LevelProgress {
@@ -34,4 +36,20 @@ export type TreeStage = (typeof TREE_STAGES)[number];
 
 export function getTreeStage(level: number): TreeStage {
   return TREE_STAGES.filter(stage => stage.firstLevel <= level).at(-1) ?? TREE_STAGES[0];
+}
+
+/** Returns the stage after the current one and the XP still needed, or null at the last stage. */
+export function getNextTreeStage(totalXp: number): (TreeStage & { remainingXp: number }) | null {
+  const { level } = getLevelProgress(totalXp);
+  const stage = TREE_STAGES.find(({ firstLevel }) => firstLevel > level);
+  if (!stage) {
+    return null;
+  }
+  const requiredXp = (XP_STEP * stage.firstLevel * (stage.firstLevel - 1)) / 2;
+  return { ...stage, remainingXp: requiredXp - totalXp };
+}
+
+/** Returns the done quests of `category` relative to the leading category, from 0 to 1. */
+export function getBranchFullness(questCounts: CategoryCounts, category: Category): number {
+  return questCounts[category] / Math.max(1, ...Object.values(questCounts));
 }

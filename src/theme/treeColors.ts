@@ -5,9 +5,12 @@ export const treeColors = {
   cheek: '#F5576C',
   groundShadow: '#2A1650',
   petal: '#FFFFFF',
-  fruit: '#F5576C',
+  fruit: '#E5383B',
   fruitHighlight: '#FFECD2',
   blossomCenter: '#F59E0B',
+  bird: { body: '#667EEA', wing: '#4F64CE', breast: '#FFECD2', beak: '#F59E0B' },
+  crown: { outer: '#10A373', inner: '#3DCB98' },
+  canopy: { physical: '#FDE09A', mental: '#BBDAFF', emotional: '#FFC6DA', spiritual: '#A5EAE0' },
   leaves: {
     green: { light: '#6EE7B7', dark: '#10B981' },
     physical: { light: '#FBBF24', dark: '#F59E0B' },

@@ -1,5 +1,5 @@
 import { Ellipse } from 'react-native-svg';
-import { getTreeStage } from '../../rules/levels';
+import { getBranchFullness, getTreeStage } from '../../rules/levels';
 import { treeColors } from '../../theme/treeColors';
 import type { Category, CategoryCounts } from '../../types/category';
 import { GrownTree } from './GrownTree';
@@ -15,8 +15,7 @@ export interface TreeProps {
 /** SVG content about 150 wide and 135 high, with the foot of the tree at the origin. */
 export function Tree({ level, questCounts }: TreeProps) {
   const stageId = getTreeStage(level).id;
-  const highestCount = Math.max(1, ...Object.values(questCounts));
-  const getFullness = (category: Category) => questCounts[category] / highestCount;
+  const getFullness = (category: Category) => getBranchFullness(questCounts, category);
 
   return (
     <>

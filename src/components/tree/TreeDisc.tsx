@@ -10,8 +10,8 @@ export function TreeDisc({ size, ...treeProps }: TreeProps & { size: number }) {
   const { discGradient } = sceneryColors[useTheme().colorScheme];
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-86 -148 172 172">
-        <GradientCircle cx={0} cy={-62} r={86} colors={discGradient} />
+      <Svg width={size} height={size} viewBox="-88 -148 176 176">
+        <GradientCircle cx={0} cy={-60} r={88} colors={discGradient} />
         <Tree {...treeProps} />
       </Svg>
     </View>

@@ -66,6 +66,20 @@ export function createHalfLeafPath(leaf: Leaf, side: 1 | -1): string {
   )}Z`;
 }
 
+/** Returns a scalloped ellipse with `lobeCount` round lobes. */
+export function createCloudPath(center: Point, radii: Point, lobeCount: number): string {
+  const getVertex = (index: number) => {
+    const angle = (2 * Math.PI * (index + 0.5)) / lobeCount;
+    return { x: center.x + radii.x * Math.sin(angle), y: center.y - radii.y * Math.cos(angle) };
+  };
+  const lobeRadius = ((1.9 * (radii.x + radii.y)) / lobeCount).toFixed(1);
+  const lobes = Array.from(
+    { length: lobeCount },
+    (_, index) => `A${lobeRadius} ${lobeRadius} 0 0 1 ${formatPoints(getVertex(index + 1))}`,
+  );
+  return `M${formatPoints(getVertex(0))}${lobes.join('')}Z`;
+}
+
 function createLeafPair(ray: Ray, length: number): Leaf[] {
   return [-1, 1].map(side => ({ ...ray, angle: ray.angle + side * SIDE_LEAF_ANGLE, length }));
 }
@@ -84,12 +98,13 @@ function scaleBranchCurve(position: BranchPosition, shape: TreeShape): Quadratic
 export function createBranchGeometry(position: BranchPosition, shape: TreeShape, fullness: number) {
   const { leafLength } = shape;
   const curve = scaleBranchCurve(position, shape);
+  const branchTip = getCurveRay(curve, 1);
   const fork = getCurveRay(curve, 0.12);
   const twigBase = { ...fork, angle: fork.angle + TWIG_ANGLES[position] };
   const twigTip = { ...twigBase, ...moveAlongRay(twigBase, TWIG_LENGTH) };
 
   const mainLeaves = [
-    { ...getCurveRay(curve, 1), length: leafLength },
+    { ...branchTip, length: leafLength },
     ...createLeafPair(getCurveRay(curve, 0.95), leafLength * 0.92),
     ...createLeafPair(getCurveRay(curve, 0.58), leafLength * 0.78),
   ];
@@ -101,12 +116,20 @@ export function createBranchGeometry(position: BranchPosition, shape: TreeShape,
   const leafCount = 1 + Math.round((shape.maxLeafCount - 1) * fullness);
   const leaves = [...mainLeaves, ...twigLeaves].slice(0, leafCount);
   const hasTwig = leafCount > mainLeaves.length;
+  const canopyRadius = 16 + 8 * fullness;
+  const canopyRays = hasTwig ? [branchTip, twigTip] : [branchTip];
 
   return {
     branchPath: `M${formatPoints(curve.start)}Q${formatPoints(curve.control, curve.end)}`,
     twigPath: hasTwig ? `M${formatPoints(twigBase)}L${formatPoints(twigTip)}` : null,
+    canopyPath: canopyRays
+      .map(ray => moveAlongRay(ray, leafLength - canopyRadius + 2))
+      .map(center => createCloudPath(center, { x: canopyRadius, y: canopyRadius }, 9))
+      .join(''),
     leaves,
     /** Centres of the leaf clusters, where blossoms and fruit attach. */
     clusterCenters: hasTwig ? [curve.end, twigTip] : [curve.end],
   };
 }
+
+export type BranchGeometry = ReturnType<typeof createBranchGeometry>;

@@ -1,6 +1,6 @@
 import type { TreeStage } from '../../rules/levels';
 
-export type TreeFeature = 'foliage' | 'blossoms' | 'fruit' | 'roots' | 'crown';
+export type TreeFeature = 'canopy' | 'blossoms' | 'fruit' | 'roots' | 'crown' | 'bird';
 
 export interface TreeShape {
   /** Scale that fits the drawing into about 150 by 135 units. */
@@ -43,24 +43,24 @@ export const TREE_SHAPES: Record<GrownStageId, TreeShape> = {
   },
   branchingOut: {
     ...matureTree,
-    zoom: 0.9,
+    zoom: 0.93,
     trunkScale: { x: 1.04, y: 1.06 },
-    leafLength: 19,
+    leafLength: 21,
     maxLeafCount: 8,
     features: [],
   },
-  inLeaf: { ...matureTree, features: ['foliage'] },
-  inBloom: { ...matureTree, features: ['foliage', 'blossoms'] },
-  bearingFruit: { ...matureTree, features: ['foliage', 'fruit'] },
+  inLeaf: { ...matureTree, features: ['canopy'] },
+  inBloom: { ...matureTree, features: ['canopy', 'blossoms'] },
+  bearingFruit: { ...matureTree, features: ['canopy', 'fruit'] },
   deepRooted: {
     ...matureTree,
     trunkScale: { x: 1.3, y: 1.14 },
-    features: ['foliage', 'fruit', 'roots'],
+    features: ['canopy', 'fruit', 'roots'],
   },
   evergreen: {
     ...matureTree,
-    zoom: 0.8,
+    zoom: 0.79,
     trunkScale: { x: 1.38, y: 1.18 },
-    features: ['blossoms', 'fruit', 'roots', 'crown'],
+    features: ['canopy', 'blossoms', 'fruit', 'roots', 'crown', 'bird'],
   },
 };
