@@ -1,14 +1,16 @@
-import { ACHIEVEMENTS } from '../../src/content/achievements';
 import { ARTICLES } from '../../src/content/articles';
-import { QUEST_TEMPLATES, QUEST_TEMPLATES_BY_ID } from '../../src/content/quests';
+import { QUEST_TEMPLATES } from '../../src/content/quests';
 import { TECHNIQUES } from '../../src/content/techniques';
-import { computeAchievementMetrics, findNewAchievements } from '../../src/rules/achievements';
 import { rebuildProfile } from '../../src/rules/profile';
-import { countDoneQuests } from '../../src/rules/questSets';
 import { createSeededRandom, pickRandomItem } from '../../src/rules/random';
-import { findNewUnlocks } from '../../src/rules/unlocks';
 import { CATEGORIES } from '../../src/types/category';
-import { SESSION_XP, type DailyQuest, type TechniqueSession } from '../../src/types/progress';
+import {
+  SESSION_XP,
+  type ArticleState,
+  type DailyQuest,
+  type TechniqueSession,
+} from '../../src/types/progress';
+import { createSampleAchievements } from './achievements';
 import { createTimeline, getCyclicItem } from './timeline';
 
 const NOTE_INTERVAL = 6;
@@ -54,18 +56,25 @@ function createSampleSessions(sessionCount: number, dayCount: number): Technique
   });
 }
 
+/** Each article opens with the quest that meets its rule, and three in four are read at once. */
+function createSampleArticleStates(quests: DailyQuest[]): ArticleState[] {
+  return ARTICLES.flatMap(({ id, unlockRule: { type, count, category } }, index) => {
+    const questIndex = category
+      ? (count - 1) * CATEGORIES.length + CATEGORIES.indexOf(category)
+      : count - 1;
+    const unlockedAt = type === 'start' ? null : quests[questIndex]?.completedAt;
+    return unlockedAt
+      ? [{ articleId: id, unlockedAt, readAt: index % 4 === 3 ? null : unlockedAt }]
+      : [];
+  });
+}
+
 export function createSampleProgress(dayCount: number, sessionCount: number) {
   const dailyQuests = createSampleQuests(dayCount);
   const techniqueSessions = createSampleSessions(sessionCount, dayCount);
   const endTime = new Date(dailyQuests.at(-1)!.completedAt!);
   const profile = rebuildProfile('sample', endTime, { dailyQuests, techniqueSessions });
-  const doneCounts = countDoneQuests(dailyQuests, QUEST_TEMPLATES_BY_ID);
-  const articleStates = findNewUnlocks(ARTICLES, [], doneCounts, endTime).map((row, index) => ({
-    ...row,
-    readAt: index % 4 === 3 ? null : row.unlockedAt,
-  }));
+  const articleStates = createSampleArticleStates(dailyQuests);
   const rows = { dailyQuests, techniqueSessions, articleStates };
-  const metrics = computeAchievementMetrics(profile, rows);
-  const achievementsEarned = findNewAchievements(ACHIEVEMENTS, [], metrics, endTime);
-  return { profile, ...rows, achievementsEarned };
+  return { profile, ...rows, achievementsEarned: createSampleAchievements(rows) };
 }

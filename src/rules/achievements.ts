@@ -7,7 +7,7 @@ import { getLevelProgress } from './levels';
 export type AchievementMetrics = Record<AchievementMetric, number>;
 
 export function computeAchievementMetrics(
-  profile: Profile,
+  profile: Pick<Profile, 'totalXp' | 'bestStreak'>,
   rows: Pick<Records, 'dailyQuests' | 'techniqueSessions' | 'articleStates'>,
 ): AchievementMetrics {
   return {
@@ -30,4 +30,52 @@ export function findNewAchievements(
   return achievements
     .filter(({ id, rule }) => !earnedIds.has(id) && metrics[rule.metric] >= rule.threshold)
     .map(({ id }) => ({ achievementId: id, earnedAt: now.toISOString() }));
+}
+
+export interface AchievementStatus extends Achievement {
+  /** Null while the achievement is locked. */
+  earnedAt: string | null;
+  /** The current value of `rule.metric`. */
+  metricValue: number;
+  /** `metricValue` as a fraction of the threshold, from 0 to 1. */
+  progress: number;
+}
+
+export function listAchievementStatuses(
+  achievements: Achievement[],
+  earnedRows: AchievementEarned[],
+  metrics: AchievementMetrics,
+): AchievementStatus[] {
+  const earnedAtById = new Map(earnedRows.map(row => [row.achievementId, row.earnedAt]));
+  return achievements.map(achievement => {
+    const metricValue = metrics[achievement.rule.metric];
+    return {
+      ...achievement,
+      earnedAt: earnedAtById.get(achievement.id) ?? null,
+      metricValue,
+      progress: Math.min(1, metricValue / achievement.rule.threshold),
+    };
+  });
+}
+
+/** Returns `count` achievements: the latest earned, oldest first, then the nearest locked ones. */
+export function pickFeaturedAchievements(
+  statuses: AchievementStatus[],
+  count: number,
+): AchievementStatus[] {
+  const getEarnedTime = ({ earnedAt }: AchievementStatus) => (earnedAt ? Date.parse(earnedAt) : 0);
+  const locked = statuses.filter(status => status.earnedAt === null);
+  const isNextOfMetric = ({ rule }: AchievementStatus) =>
+    !locked.some(
+      other => other.rule.metric === rule.metric && other.rule.threshold < rule.threshold,
+    );
+  const nearest = locked
+    .filter(isNextOfMetric)
+    .sort((first, second) => second.progress - first.progress);
+  const earnedLimit = nearest.length > 0 ? count - 1 : count;
+  const latest = statuses
+    .filter(status => status.earnedAt !== null)
+    .sort((first, second) => getEarnedTime(first) - getEarnedTime(second))
+    .slice(-earnedLimit);
+  return [...latest, ...nearest].slice(0, count);
 }

@@ -1,0 +1,75 @@
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { useAppSelector } from '../../../hooks/store';
+import { getDayOfMonth, getMonthStart, shiftMonth } from '../../../rules/calendar';
+import { parseLocalDate } from '../../../rules/dates';
+import { formatCount } from '../../../rules/formatting';
+import { selectFirstActiveDate, selectMonthCalendar } from '../../../store/activity/selectors';
+import { selectQuestSetDate, selectToday } from '../../../store/profile/selectors';
+import type { LocalDate } from '../../../types/fields';
+import { MonthGrid } from './MonthGrid';
+import { SectionCard } from './SectionCard';
+
+function formatMonth(monthStart: LocalDate): string {
+  return format(parseLocalDate(monthStart), 'MMMM yyyy');
+}
+
+export function CalendarCard() {
+  const today = useAppSelector(selectToday);
+  const firstDate = useAppSelector(selectFirstActiveDate) ?? today;
+  const lastDate = useAppSelector(selectQuestSetDate);
+  const [monthOffset, setMonthOffset] = useState(0);
+  const monthStart = shiftMonth(getMonthStart(today), monthOffset);
+  const { weeks, activeDays } = useAppSelector(state => selectMonthCalendar(state, monthStart));
+  const title = formatMonth(monthStart);
+  const isFirstMonth = monthStart <= getMonthStart(firstDate);
+  const isLastMonth = monthStart >= getMonthStart(lastDate);
+
+  function stepMonth(monthCount: number) {
+    setMonthOffset(monthOffset + monthCount);
+    AccessibilityInfo.announceForAccessibility(formatMonth(shiftMonth(monthStart, monthCount)));
+  }
+
+  const monthButtons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon="chevron-left"
+        accessibilityLabel="Previous month"
+        disabled={isFirstMonth}
+        onPress={() => stepMonth(-1)}
+        style={isFirstMonth && styles.disabled}
+      />
+      <IconButton
+        icon="chevron-right"
+        accessibilityLabel="Next month"
+        disabled={isLastMonth}
+        onPress={() => stepMonth(1)}
+        style={isLastMonth && styles.disabled}
+      />
+    </View>
+  );
+
+  return (
+    <SectionCard title={title} control={monthButtons}>
+      <MonthGrid
+        accessibilityLabel={`Active days in ${title}: ${activeDays.join(', ') || 'none'}`}
+        weeks={weeks}
+        activeDays={activeDays}
+        currentDay={monthOffset === 0 ? getDayOfMonth(today) : undefined}
+      />
+      <AppText variant="small" color="secondaryText">
+        {activeDays.length > 0
+          ? `${formatCount(activeDays.length, 'active day')}. One quest is enough to count.`
+          : 'A day lights up when you finish a quest.'}
+      </AppText>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', marginRight: -12 },
+  disabled: { opacity: 0.3 },
+});
