@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { readArticles } from './articles';
 import { readGuides } from './guides';
+import { readLicences } from './licences';
 
 export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
 export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../src/content/generated');
@@ -14,5 +15,6 @@ export function compileContent(): Record<string, unknown> {
       sources.map(({ article, bodyMarkdown }) => [article.id, bodyMarkdown]),
     ),
     'guides.json': readGuides(path.join(CONTENT_DIRECTORY, 'guides')),
+    'licences.json': readLicences(),
   };
 }

@@ -24,7 +24,7 @@ export function SwitchRow({ value, onChange, testID, ...rowProps }: SwitchRowPro
       </Pressable>
       <Switch
         testID={testID}
-        aria-label={rowProps.title}
+        accessibilityLabel={rowProps.title}
         value={value}
         onValueChange={onChange}
         theme={paperTheme}

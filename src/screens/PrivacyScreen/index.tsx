@@ -1,3 +1,14 @@
+import { ListScreen } from '../../components/ListScreen';
+import { StatementCard } from './sections/StatementCard';
+import { PRIVACY_STATEMENTS } from './statements';
+
 export function PrivacyScreen() {
-  return null;
+  return (
+    <ListScreen
+      title="Privacy"
+      data={PRIVACY_STATEMENTS}
+      keyExtractor={statement => statement.title}
+      renderItem={({ item }) => <StatementCard {...item} />}
+    />
+  );
 }
