@@ -37,7 +37,7 @@ export interface AchievementStatus extends Achievement {
   earnedAt: string | null;
   /** The current value of `rule.metric`. */
   metricValue: number;
-  /** `metricValue` as a fraction of the threshold, from 0 to 1. */
+  /** From 0 for a new user to 1 at the threshold. */
   progress: number;
 }
 
@@ -48,12 +48,14 @@ export function listAchievementStatuses(
 ): AchievementStatus[] {
   const earnedAtById = new Map(earnedRows.map(row => [row.achievementId, row.earnedAt]));
   return achievements.map(achievement => {
-    const metricValue = metrics[achievement.rule.metric];
+    const { metric, threshold } = achievement.rule;
+    const metricValue = metrics[metric];
+    const initialValue = metric === 'level' ? 1 : 0;
     return {
       ...achievement,
       earnedAt: earnedAtById.get(achievement.id) ?? null,
       metricValue,
-      progress: Math.min(1, metricValue / achievement.rule.threshold),
+      progress: Math.min(1, (metricValue - initialValue) / (threshold - initialValue)),
     };
   });
 }

@@ -55,7 +55,7 @@ test('the featured achievements are the three latest and the nearest locked one'
 });
 
 test('a new user is shown the first achievement of four metrics', () => {
-  expect(listFeaturedIds({})).toEqual(['level-2', 'quests-1', 'streak-3', 'sessions-1']);
+  expect(listFeaturedIds({})).toEqual(['quests-1', 'streak-3', 'level-2', 'sessions-1']);
 });
 
 test('four achievements are featured after all are earned', () => {
