@@ -68,6 +68,7 @@ test('a new count and focus leave today’s quests unchanged, as the note says',
 test('a new count and focus apply on the next day', async () => {
   const app = await openSettings();
   await chooseThreeQuestsAndSpiritualFocus();
+  await pressTestId('back');
   jest.setSystemTime(new Date('2026-10-15T08:00:00+02:00'));
   await act(async () => app.store.dispatch(activateApp()));
 
