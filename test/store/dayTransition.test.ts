@@ -11,8 +11,7 @@ import {
   openOnDay,
 } from '../support/quests';
 import { createSessionRecord, TODAY } from '../support/records';
-import { restartAtCurrentTime } from '../support/storage';
-import { launchStore } from '../support/store';
+import { launchStore, restartStore } from '../support/store';
 
 const TOMORROW = '2026-10-15';
 const FAR_FUTURE = '2035-06-01T10:00:00';
@@ -39,7 +38,7 @@ describe('the day turns', () => {
 
   test('at launch', async () => {
     jest.setSystemTime(new Date(`${TOMORROW}T00:00:00`));
-    app = await restartAtCurrentTime(app);
+    app = await restartStore(app);
     expect(getSetDate()).toBe(TOMORROW);
   });
 
@@ -126,7 +125,7 @@ describe('when the clock steps back three days', () => {
   test('the set stays and nothing is generated, also after a restart', async () => {
     const expected = getVisibleQuests(app);
     openOnDay(app, -3);
-    app = await restartAtCurrentTime(app);
+    app = await restartStore(app);
     expect(getVisibleQuests(app)).toEqual(expected);
     expect(app.store.getState().dailyQuests).toEqual(expected);
   });

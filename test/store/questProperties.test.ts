@@ -9,7 +9,8 @@ import {
   sumRowXp,
 } from '../support/quests';
 import { NOW } from '../support/records';
-import { getRecords, restartAtCurrentTime } from '../support/storage';
+import { getRecords } from '../support/storage';
+import { restartStore } from '../support/store';
 
 const QUEST_THUNKS = {
   complete: questId => completeQuest(questId, ''),
@@ -39,7 +40,7 @@ const stepSequence = fc.array(
 
 async function runStep(app, step) {
   if (step.type === 'restart') {
-    return restartAtCurrentTime(app);
+    return restartStore(app);
   }
   if (step.type === 'clock') {
     openAtTime(app, addHours(new Date(), step.hours));

@@ -61,15 +61,9 @@ export async function recoverStorage({ storage }) {
   await waitForSaveRetry();
 }
 
-/** `restartStore` clears the fake timers, which also resets the fake clock. */
-export function restartAtCurrentTime(app) {
-  const now = new Date();
-  return restartStore(app, { configureServices: () => jest.setSystemTime(now) });
-}
-
 export async function recoverAndRestart(app) {
   await recoverStorage(app);
-  return restartAtCurrentTime(app);
+  return restartStore(app);
 }
 
 /** Runs `action` and returns what a kill would leave before its first write and after each one. */

@@ -11,7 +11,7 @@ import {
   getStorageStatus,
   recoverStorage,
 } from '../../support/storage';
-import { launchStore } from '../../support/store';
+import { cancelTimers, launchStore } from '../../support/store';
 import { createRowModel } from './rowModel';
 import { createUserActions } from './userActions';
 
@@ -31,9 +31,7 @@ function injectFaults(storage) {
 }
 
 async function launchAfterKill(values) {
-  const now = new Date();
-  jest.clearAllTimers();
-  jest.setSystemTime(now);
+  cancelTimers();
   const storage = createMemoryStorage(values);
   if (random() < FAULTY_LAUNCH_PROBABILITY) {
     injectFaults(storage);

@@ -1,5 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { ARTICLES } from '../../../src/content/articles';
 import { pickRandomItem } from '../../../src/rules/random';
+import { markArticleRead } from '../../../src/store/articles/thunks';
 import { createId } from '../../../src/store/createId';
 import { entryDeleted } from '../../../src/store/diary/slice';
 import { getInitialValues, saveEntry, updateDraft } from '../../../src/store/diary/thunks';
@@ -64,6 +66,7 @@ export function createUserActions(app, random) {
     () => dispatch(settingsChanged({ dailyQuestCount: pickItem([3, 4]) })),
     () => dispatch(settingsChanged({ focus: pickItem(FOCUS_OPTIONS) })),
     finishGuide,
+    () => dispatch(markArticleRead(pickId(ARTICLES))),
     () => dispatch(updateDraft(createDraft())),
     () => dispatch(saveEntry(createDraft())),
     () => dispatch(saveEntry(createDraft(createId()))),
