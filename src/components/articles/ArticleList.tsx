@@ -30,7 +30,7 @@ export function ArticleList({ entries, header, emptyState }: ArticleListProps) {
       ListEmptyComponent={emptyState}
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       // On Android, clipping detaches a focused search field in the header.
       removeClippedSubviews={false}
       keyboardDismissMode="on-drag"

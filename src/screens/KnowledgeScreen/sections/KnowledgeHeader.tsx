@@ -9,7 +9,7 @@ export function KnowledgeHeader({ onSearch }: { onSearch(): void }) {
     <TabHeader
       icon="book-open-page-variant"
       title="Knowledge"
-      summary={`${open} of ${total} articles open · ${read} read`}
+      summary={`${open} of ${total} articles open · ${read}\u00a0read`}
     >
       <IconButton icon="magnify" variant="raised" accessibilityLabel="Search" onPress={onSearch} />
     </TabHeader>

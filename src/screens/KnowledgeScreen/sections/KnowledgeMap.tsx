@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { contentColumn, SCREEN_PADDING } from '../../../theme/spacing';
 import { TOPICS } from '../../../types/content';
 import { Hills } from '../map/Hills';
@@ -11,10 +11,18 @@ const INITIAL_WIDTH = 390;
 
 export function KnowledgeMap() {
   const [width, setWidth] = useState(INITIAL_WIDTH);
+
+  function measureWidth({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden screen reports a width of 0.
+    if (layout.width > 0) {
+      setWidth(layout.width);
+    }
+  }
+
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Hills />
-      <View style={styles.column} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.column} onLayout={measureWidth}>
         {TOPICS.map((topic, index) => (
           <MapRow key={topic} topic={topic} index={index} mapWidth={width} />
         ))}
