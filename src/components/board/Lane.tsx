@@ -35,8 +35,8 @@ export const Lane = memo(function LaneView(props: LaneProps) {
   const tasks = useAppSelector(state => selectLaneTasks(state, lane.id), shallowEqual);
   const listRef = useRef<FlatList<TaskItem>>(null);
   const laneIndex = board.lanes.indexOf(lane);
-  const isUnderAddButton = layout.arrangement === 'row' || laneIndex === board.lanes.length - 1;
-  const backgroundColor = board.name === 'matrix' ? tones[lane.tone].tint : colors.segmentTrack;
+  const isInBottomRow = laneIndex >= board.lanes.length - layout.columnCount;
+  const backgroundColor = board.name === 'matrix' ? tones[lane.tone].tint : colors.sunken;
 
   useEffect(() => {
     if (revealRequest) {
@@ -74,7 +74,7 @@ export const Lane = memo(function LaneView(props: LaneProps) {
         windowSize={5}
         contentContainerStyle={[
           styles.content,
-          tasks.length > 0 && isUnderAddButton && styles.buttonClearance,
+          tasks.length > 0 && isInBottomRow && styles.buttonClearance,
         ]}
       />
       {drag.liftedTask && (

@@ -59,6 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   besideCheckbox: { paddingVertical: 8, paddingRight: 6 },
   fullWidth: { padding: 14 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   struckThrough: { textDecorationLine: 'line-through' },
 }));

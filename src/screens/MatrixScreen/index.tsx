@@ -1,9 +1,9 @@
 import { Board } from '../../components/board/Board';
+import { ClearDoneButton } from '../../components/board/ClearDoneButton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { GuideBar } from '../../components/GuideBar';
 import { MATRIX_BOARD } from './matrixBoard';
-import { MatrixSummary } from './sections/MatrixSummary';
 
 export function MatrixScreen() {
   return (
@@ -16,8 +16,8 @@ export function MatrixScreen() {
         </>
       }
     >
-      <MatrixSummary />
       <Board board={MATRIX_BOARD} />
+      <ClearDoneButton boardName="matrix" isFloating />
     </Screen>
   );
 }

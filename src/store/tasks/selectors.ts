@@ -16,11 +16,7 @@ export const selectLaneTasks = createSelector(
   listLaneTasks,
 );
 
-export const selectBoardTasks = createSelector(
+export const selectDoneTasks = createSelector(
   [selectTasks, (_state: RootState, boardName: BoardName) => boardName],
-  (tasks, boardName) => tasks.filter(task => task.board === boardName),
-);
-
-export const selectDoneTasks = createSelector([selectBoardTasks], tasks =>
-  tasks.filter(isTaskDone),
+  (tasks, boardName) => tasks.filter(task => task.board === boardName && isTaskDone(task)),
 );
