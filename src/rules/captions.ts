@@ -18,8 +18,8 @@ export function getCurrentCue(cues: GuideCue[], positionSeconds: number): GuideC
   return cues.reduce((current, cue) => (cue.startSeconds <= positionSeconds ? cue : current));
 }
 
-export function getLongestCue(cues: GuideCue[]): GuideCue {
-  return cues.reduce((longest, cue) => (cue.text.length > longest.text.length ? cue : longest));
+export function getLongestCues(cues: GuideCue[], count: number): GuideCue[] {
+  return [...cues].sort((first, second) => second.text.length - first.text.length).slice(0, count);
 }
 
 /**

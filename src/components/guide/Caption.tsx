@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getGuide } from '../../content/guides';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePositionSeconds } from '../../hooks/usePlaybackPosition';
-import { getAnnouncement, getCurrentCue, getLongestCue } from '../../rules/captions';
+import { getAnnouncement, getCurrentCue, getLongestCues } from '../../rules/captions';
 import type { Playback } from '../../store/playback/slice';
 import { AppText } from '../common/AppText';
+
+/** The line with the most characters is not always the one that wraps most often. */
+const SPACER_COUNT = 4;
 
 interface CaptionProps extends ComponentProps<typeof AppText> {
   playback: Playback;
@@ -15,6 +18,7 @@ interface CaptionProps extends ComponentProps<typeof AppText> {
 /** Shows the current line of a guide, and announces its lines and phases to screen readers. */
 export function Caption({ playback, ...textProps }: CaptionProps) {
   const guide = getGuide(playback.techniqueId, playback.minutes);
+  const spacerCues = useMemo(() => getLongestCues(guide.cues, SPACER_COUNT), [guide.cues]);
   const positionSeconds = usePositionSeconds();
   const isAnnounced = useIsFocused() && playback.status === 'playing';
   useAnnouncement(
@@ -23,10 +27,12 @@ export function Caption({ playback, ...textProps }: CaptionProps) {
 
   return (
     <View style={styles.layers}>
-      {/* The longest line reserves the height, so that nothing moves when the caption changes. */}
-      <View aria-hidden style={[styles.layer, styles.spacer]}>
-        <AppText {...textProps}>{getLongestCue(guide.cues).text}</AppText>
-      </View>
+      {/* The longest lines reserve the height, so nothing moves when the caption changes. */}
+      {spacerCues.map(({ startSeconds, text }) => (
+        <View key={startSeconds} aria-hidden style={[styles.layer, styles.spacer]}>
+          <AppText {...textProps}>{text}</AppText>
+        </View>
+      ))}
       <View style={styles.layer}>
         <AppText testID="caption" {...textProps}>
           {getCurrentCue(guide.cues, positionSeconds).text}
