@@ -1,9 +1,17 @@
 import { expect, getVisible, openWithRecords, tapTestId, test } from './support/fixtures';
 import { getAudioPosition, serveRecording } from './support/recordings';
 
-test('offline, Panic help starts the circle and its captions', async ({ page, context }) => {
+/** The preview fetches the fonts that a phone has bundled, so they must load first. */
+async function disconnectNetwork(page) {
+  await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
+  // Chromium fetches the page's icon again for its media controls when audio starts.
+  await page.route('**/favicon*', route => route.fulfill({ path: 'dev/favicon.png' }));
+  await page.context().setOffline(true);
+}
+
+test('offline, Panic help starts the circle and its captions', async ({ page }) => {
   await openWithRecords(page);
-  await context.setOffline(true);
+  await disconnectNetwork(page);
   await tapTestId(page, 'panic-help');
 
   await expect(getVisible(page, 'breath-phase')).toHaveText('Inhale');
@@ -11,10 +19,10 @@ test('offline, Panic help starts the circle and its captions', async ({ page, co
   await expect(getVisible(page, 'caption')).toContainText(/out/i);
 });
 
-test('offline, Panic help plays its recording', async ({ page, context }) => {
+test('offline, Panic help plays its recording', async ({ page }) => {
   await openWithRecords(page);
   await serveRecording(page, 'panic_breathing.m4a', 240);
-  await context.setOffline(true);
+  await disconnectNetwork(page);
   await tapTestId(page, 'panic-help');
 
   await expect.poll(() => getAudioPosition(page)).toBeGreaterThan(1);
