@@ -2,6 +2,9 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { Services } from '../src/services';
 import { createBrowserServices } from './services';
+import { preventScrollDuringDrag } from './preventScrollDuringDrag';
+
+preventScrollDuringDrag();
 
 declare global {
   interface Window {

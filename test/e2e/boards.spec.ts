@@ -118,3 +118,20 @@ test('a swipe scrolls a column without lifting a card', async ({ page }) => {
   await expect(getCards(page, 'todo').first()).not.toBeInViewport();
   await expect(page.getByTestId('drag-preview')).toHaveCount(0);
 });
+
+test('a task can be dragged straight down', async ({ page }) => {
+  await openBoard(page, 'matrix', [MATRIX_TASK]);
+  const touch = await liftCard(page);
+  await touch.moveTo({ y: 650 });
+  await touch.release();
+
+  await expect(getCards(page, 3)).toHaveText(['Call Sam']);
+});
+
+test('a sideways swipe on a card scrolls to the next column', async ({ page }) => {
+  await openBoard(page, 'kanban', [CARD]);
+  const touch = await startTouch(getCards(page, 'todo'));
+  await touch.moveTo({ x: 5 });
+
+  await expect(getVisible(page, 'column-doing')).toBeInViewport({ ratio: 0.4 });
+});

@@ -14,7 +14,7 @@ export const DraggableCard = memo(function DraggableCardView(props: DraggableCar
   const gesture = useMemo(() => createGesture(task), [createGesture, task]);
   // A lifted card stays mounted, because unmounting it would cancel its gesture.
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="manipulation">
       <View style={[styles.card, isLifted && styles.lifted]}>
         <TaskCard task={task} arrangement={arrangement} onOpen={isLifted ? undefined : onOpen} />
       </View>
