@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, it } from 'node:test';
-import { PROJECT_ROOT } from '../../tools/projectRoot';
+import { AUDIO_DIRECTORY } from '../../tools/narration/manifest';
 import {
   buildReleaseBundle,
   HAS_HERMES_COMPILER,
@@ -12,13 +12,10 @@ import {
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
-const AUDIO_DIRECTORY = path.join(PROJECT_ROOT, 'assets/audio');
 const DEVELOPMENT_MODULE_PATTERN =
   /^(dev|test|tools)\/|node_modules\/(react-native-web|react-dom|idb-keyval)\//;
 
-const audioFileNames = existsSync(AUDIO_DIRECTORY)
-  ? readdirSync(AUDIO_DIRECTORY).filter(fileName => !fileName.startsWith('.'))
-  : [];
+const audioFileNames = readdirSync(AUDIO_DIRECTORY).filter(fileName => fileName.endsWith('.m4a'));
 const outputDirectory = createTemporaryDirectory();
 
 function hasAudioFile(bundle: ReleaseBundle, fileName: string): boolean {
@@ -64,8 +61,8 @@ for (const platform of PLATFORMS) {
     });
 
     it(
-      'contains every file in assets/audio',
-      { skip: audioFileNames.length === 0 && 'assets/audio has no files' },
+      'contains every recording in assets/audio',
+      { skip: audioFileNames.length === 0 && 'assets/audio has no recordings' },
       () => {
         const missingFileNames = audioFileNames.filter(fileName => !hasAudioFile(bundle, fileName));
 
