@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Pressable } from 'react-native';
 import Modal from 'react-native-modal';
@@ -18,7 +19,9 @@ interface HostedModalProps extends PropsWithChildren {
 
 /** Presents `children` once no other modal is on screen. */
 export function HostedModal(props: HostedModalProps) {
-  const { accessibilityLabel, position, isVisible, onClose, children } = props;
+  const { accessibilityLabel, position, onClose, children } = props;
+  // A modal would otherwise cover a screen that opens above its own, such as Panic help.
+  const isVisible = useIsFocused() && props.isVisible;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const slides = !useReducedMotion() && position === 'bottom';

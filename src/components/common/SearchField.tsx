@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { height: 48 },
   outline: { borderRadius: radii.button },
-  content: { paddingLeft: MIN_TOUCH_TARGET, paddingRight: MIN_TOUCH_TARGET },
+  content: { paddingHorizontal: MIN_TOUCH_TARGET },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 });

@@ -1,4 +1,4 @@
-import { ListScreen } from '../../components/ListScreen';
+import { ListScreen } from '../../components/common/ListScreen';
 import { MetricCard, type MetricGroup } from './sections/MetricCard';
 
 const METRIC_GROUPS: MetricGroup[] = [

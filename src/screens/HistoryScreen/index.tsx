@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
+import { ListScreen } from '../../components/common/ListScreen';
 import { useAppSelector } from '../../hooks/store';
 import { selectRecentActivity } from '../../store/activity/selectors';
 import type { ScreenProps } from '../../types/navigation';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { ListScreen } from '../../components/ListScreen';
+import { ListScreen } from '../../components/common/ListScreen';
 import { LICENCES } from '../../content/licences';
 import { LicenceRow } from './sections/LicenceRow';
 

@@ -1,4 +1,4 @@
-import { ListScreen } from '../../components/ListScreen';
+import { ListScreen } from '../../components/common/ListScreen';
 import { StatementCard } from './sections/StatementCard';
 import { PRIVACY_STATEMENTS } from './statements';
 

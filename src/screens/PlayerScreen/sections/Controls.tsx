@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { Sheet } from '../../../components/common/Sheet';
@@ -6,7 +7,6 @@ import { SEEK_BACK_SECONDS } from '../../../rules/playbackPosition';
 import { seekBackRequested, type Playback } from '../../../store/playback/slice';
 import { togglePlayback } from '../../../store/playback/thunks';
 import type { Guide } from '../../../types/guide';
-import { useSheetVisibility } from '../hooks/useSheetVisibility';
 import { Transcript } from './Transcript';
 
 const REGULAR_SIZES = { play: 80, side: 56, margin: 10 };
@@ -23,7 +23,7 @@ interface ControlsProps {
 
 export function Controls({ guide, playback, onStart }: ControlsProps) {
   const dispatch = useAppDispatch();
-  const [isScriptVisible, setIsScriptVisible] = useSheetVisibility();
+  const [isScriptVisible, setIsScriptVisible] = useState(false);
   const sizes = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? COMPACT_SIZES : REGULAR_SIZES;
   const isPlaying = playback?.status === 'playing';
 

@@ -1,16 +1,16 @@
+import { useState } from 'react';
 import { AppSlider } from '../../../components/common/AppSlider';
 import { IconButton } from '../../../components/common/IconButton';
 import { Sheet } from '../../../components/common/Sheet';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { settingsChanged } from '../../../store/events';
 import { selectSettings } from '../../../store/profile/selectors';
-import { useSheetVisibility } from '../hooks/useSheetVisibility';
 
 const LABEL = 'Voice volume';
 
 export function VolumeControl() {
   const dispatch = useAppDispatch();
-  const [isSheetVisible, setIsSheetVisible] = useSheetVisibility();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const percent = useAppSelector(state => Math.round(selectSettings(state).volume * 100));
   return (
     <>

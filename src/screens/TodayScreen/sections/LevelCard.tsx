@@ -5,6 +5,7 @@ import { GradientFill } from '../../../components/common/GradientFill';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAppSelector } from '../../../hooks/store';
+import { formatInteger } from '../../../rules/formatting';
 import { getTreeStage } from '../../../rules/levels';
 import { selectLevelProgress } from '../../../store/profile/selectors';
 import { radii } from '../../../theme/spacing';
@@ -38,9 +39,9 @@ export function LevelCard() {
           </View>
           <AppText testID="level-xp" variant="small" color="onGradient">
             <AppText variant="small" weight="bold" color="onGradient">
-              {xpIntoLevel}
+              {formatInteger(xpIntoLevel)}
             </AppText>
-            {` / ${xpForLevel} XP to level ${level + 1}`}
+            {` / ${formatInteger(xpForLevel)} XP to level ${level + 1}`}
           </AppText>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
-import { contentColumn, SCREEN_PADDING } from '../theme/spacing';
-import { Screen } from './common/Screen';
-import { ScreenHeader } from './common/ScreenHeader';
+import { contentColumn, SCREEN_PADDING } from '../../theme/spacing';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 /** An inner screen whose whole content is one virtualised list. */
 export function ListScreen<Item>({ title, ...listProps }: FlatListProps<Item> & { title: string }) {
