@@ -37,4 +37,10 @@ describe('the installed track-player, after patch-package', () => {
 
     expect(countMatches(serviceSource, guardedCall)).toBe(1);
   });
+
+  test('exits the process only when the task of the launcher activity is removed', () => {
+    const guard = /rootIntent\.component != launcherComponent\) return\s+when \(appKilled/g;
+
+    expect(countMatches(serviceSource, guard)).toBe(1);
+  });
 });
