@@ -1,5 +1,6 @@
 import { useEffect, type RefObject } from 'react';
 import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
+import { useModalHost } from '../contexts/ModalHostContext';
 
 /** Space kept above the input, so that its label and prompt stay visible. */
 const LABEL_HEIGHT = 72;
@@ -9,11 +10,14 @@ export function useScrollToFocusedInput(
   scrollViewRef: RefObject<ScrollView | null>,
   contentRef: RefObject<View | null>,
 ): void {
+  // A modal's input can be a descendant of the content, but it is measured relative to the modal.
+  const isModalOpen = useModalHost().activeModalId !== null;
+
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput();
       const content = contentRef.current;
-      if (input && content) {
+      if (input && content && !isModalOpen) {
         // The callback does not run for an input outside `content`.
         input.measureLayout(content, (_left, top) => {
           scrollViewRef.current?.scrollTo({ y: Math.max(0, top - LABEL_HEIGHT) });
@@ -21,5 +25,5 @@ export function useScrollToFocusedInput(
       }
     });
     return () => subscription.remove();
-  }, [scrollViewRef, contentRef]);
+  }, [scrollViewRef, contentRef, isModalOpen]);
 }
