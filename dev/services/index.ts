@@ -11,6 +11,7 @@ import { TimeInput } from './TimeInput';
 export function createBrowserServices(query: URLSearchParams): Services {
   const permission = query.get('notifications') === 'denied' ? 'denied' : 'granted';
   const databaseName = `fourleaf-${query.get('history') ?? 'preview'}`;
+  const launchUrls = query.get('screen') === 'panic' ? [PANIC_URL] : [];
 
   return {
     storage: createChunkedStorage(createIndexedDbStorage(databaseName)),
@@ -30,10 +31,11 @@ export function createBrowserServices(query: URLSearchParams): Services {
     haptics: { trigger() {} },
     screenAwake: { activate() {}, deactivate() {} },
     links: {
-      getInitialUrl: async () => (query.get('screen') === 'panic' ? PANIC_URL : null),
+      consumeLaunchUrl: async () => launchUrls.shift() ?? null,
       subscribe: () => () => {},
       openSystemSettings: async () => {},
     },
+    nativeAppearance: { setColorScheme() {} },
     Gradient: CssGradient,
     TimePicker: TimeInput,
   };

@@ -1,5 +1,6 @@
 import type { InitialState, NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { PANIC_URL } from '../services/links';
 import type { RootStackParamList } from '../types/navigation';
@@ -16,15 +17,26 @@ export function usePanicLink(navigation: NavigationContainerRef<RootStackParamLi
   const [initialState, setInitialState] = useState<InitialState | null>(null);
 
   useEffect(() => {
-    links.getInitialUrl().then(
-      url => setInitialState(url === PANIC_URL ? PANIC_STATE : HOME_STATE),
-      () => setInitialState(HOME_STATE),
-    );
-    return links.subscribe(url => {
-      if (url === PANIC_URL) {
-        navigation.navigate('Panic', undefined, { pop: true });
+    function openUrl(url: string | null) {
+      if (url !== PANIC_URL) {
+        return;
       }
-    });
+      if (navigation.isReady()) {
+        // A keyboard left open on the screen below would cover the circle.
+        Keyboard.dismiss();
+        navigation.navigate('Panic', undefined, { pop: true });
+      } else {
+        setInitialState(PANIC_STATE);
+      }
+    }
+
+    async function openLaunchUrl() {
+      openUrl(await links.consumeLaunchUrl().catch(() => null));
+      setInitialState(state => state ?? HOME_STATE);
+    }
+
+    openLaunchUrl();
+    return links.subscribe(openUrl);
   }, [links, navigation]);
 
   return initialState;

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { NativeAppearance } from './appearance';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { GradientProps, TimePickerProps } from './nativeViews';
@@ -18,6 +19,7 @@ export interface Services {
   haptics: Haptics;
   screenAwake: ScreenAwake;
   links: Links;
+  nativeAppearance: NativeAppearance;
   Gradient: ComponentType<GradientProps>;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -2,8 +2,8 @@
 export const PANIC_URL = 'fourleaf://panic';
 
 export interface Links {
-  /** Resolves to the URL that launched the app, or null. */
-  getInitialUrl(): Promise<string | null>;
+  /** Resolves to the URL that launched the app, or null. Later calls in a launch resolve to null. */
+  consumeLaunchUrl(): Promise<string | null>;
   /** Reports URLs opened while the app runs. Returns a function that removes `listener`. */
   subscribe(listener: (url: string) => void): () => void;
   openSystemSettings(): Promise<void>;

@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { name as appName } from '../../app.json';
 import { CHUNK_LENGTH } from '../../src/services/chunkedStorage';
 import { PANIC_URL } from '../../src/services/links';
-import { advanceTime } from '../support/app';
+import { advanceTime, pressButton } from '../support/app';
 import { createNativeModules } from './support/nativeModules';
 
 const storedValues = new Map();
@@ -54,17 +54,24 @@ function loadAudioAsset() {
   });
 }
 
+/** Mounts the registered component as AppRegistry does for each new activity. */
+async function launchRoot(launchUrl = null) {
+  Linking.getInitialURL.mockResolvedValue(launchUrl);
+  const [, getComponent] = registration;
+  const Root = getComponent();
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <Root />
+    </SafeAreaInsetsContext>,
+  );
+  await advanceTime(0);
+  await advanceTime(0);
+}
+
 describe('index.js', () => {
   test('registers a root component that boots to Onboarding', async () => {
-    const [name, getComponent] = registration;
-    const Root = getComponent();
-    render(
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        <Root />
-      </SafeAreaInsetsContext>,
-    );
-    await advanceTime(0);
-    await advanceTime(0);
+    const [name] = registration;
+    await launchRoot();
 
     expect(name).toBe(appName);
     expect(screen.getByTestId('onboarding-next')).toBeOnTheScreen();
@@ -80,6 +87,35 @@ describe('index.js', () => {
     await advanceTime(0);
 
     expect(TrackPlayerModule.pause).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the launch URL', () => {
+  test('opens Panic help for a second activity in the same process', async () => {
+    await launchRoot(PANIC_URL);
+    screen.unmount();
+    await launchRoot(PANIC_URL);
+
+    expect(screen.getByTestId('breath-phase')).toBeOnTheScreen();
+  });
+
+  test('does not reopen Panic help on a retry after a render error', async () => {
+    const gradientSpy = jest.spyOn(deviceServices, 'Gradient').mockImplementation(({ end }) => {
+      const isScreenBackground = end.x === 0;
+      if (isScreenBackground) {
+        throw new Error('Injected render failure');
+      }
+      return null;
+    });
+    console.error.mockImplementation(() => {});
+    await launchRoot(PANIC_URL);
+    console.error.mockClear();
+
+    gradientSpy.mockRestore();
+    await pressButton('Try again');
+
+    expect(screen.getByTestId('onboarding-next')).toBeOnTheScreen();
+    expect(screen.queryByTestId('breath-phase')).toBeNull();
   });
 });
 
@@ -128,12 +164,6 @@ describe('the device services over the real libraries', () => {
     deviceServices.screenAwake[method]();
 
     expect(ReactNativeKCKeepAwake[method]).toHaveBeenCalledTimes(1);
-  });
-
-  test('the launch URL comes from Linking', async () => {
-    Linking.getInitialURL.mockResolvedValueOnce(PANIC_URL);
-
-    expect(await deviceServices.links.getInitialUrl()).toBe(PANIC_URL);
   });
 
   test('a URL opened while the app runs reaches the subscriber', () => {

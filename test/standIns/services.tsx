@@ -43,7 +43,11 @@ function createFakeLinks() {
   const links = {
     initialUrl: null,
     emitUrl: url => listeners.forEach(listener => listener(url)),
-    getInitialUrl: async () => links.initialUrl,
+    async consumeLaunchUrl() {
+      const url = links.initialUrl;
+      links.initialUrl = null;
+      return url;
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -73,6 +77,7 @@ export function createTestServices(memoryStorage = createMemoryStorage()) {
     haptics: { trigger: jest.fn() },
     screenAwake: { activate: jest.fn(), deactivate: jest.fn() },
     links: createFakeLinks(),
+    nativeAppearance: { setColorScheme: jest.fn() },
     Gradient: () => null,
     TimePicker: FakeTimePicker,
   };

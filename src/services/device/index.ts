@@ -2,7 +2,7 @@ import * as notifeeLibrary from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
 import * as trackPlayerLibrary from 'react-native-track-player';
@@ -23,6 +23,7 @@ import { createAndroidTimePicker, createIosTimePicker } from './timePicker';
 
 const player = createAudioPlayer(createNativePlayer(trackPlayerLibrary, Platform.OS));
 const notificationPermissions = createNotificationPermissions(notifeeLibrary);
+const links = createLinks(Linking);
 
 export const deviceServices: Services = {
   storage: createChunkedStorage(createStorage(AsyncStorage)),
@@ -32,13 +33,16 @@ export const deviceServices: Services = {
   timerAlert: createTimerAlert(notifeeLibrary, notificationPermissions),
   haptics: createHaptics(HapticFeedback),
   screenAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
-  links: createLinks(Linking),
+  links,
+  nativeAppearance: Appearance,
   Gradient: createGradient(LinearGradient),
   TimePicker:
     Platform.OS === 'android'
       ? createAndroidTimePicker(DateTimePickerAndroid)
       : createIosTimePicker(DateTimePicker),
 };
+
+export const { resetLaunchUrl } = links;
 
 export function registerBackgroundTasks(): void {
   const playbackService = createPlaybackService(trackPlayerLibrary, player);
