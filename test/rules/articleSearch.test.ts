@@ -33,6 +33,8 @@ test.each([
   ['word order', 'sleep cant'],
   ['a curly apostrophe', 'can’t sleep'],
   ['a straight apostrophe', "can't sleep"],
+  ['an acute accent typed as an apostrophe', 'can´t sleep'],
+  ['a full-width spelling', 'ｃａｎ＇ｔ sleep'],
   ['case', 'CANT Sleep'],
   ['whitespace', '  cant \u00a0\t sleep\n'],
   ['emoji', '😴 cant💤sleep 👩‍⚕️'],

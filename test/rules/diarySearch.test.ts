@@ -29,6 +29,8 @@ test.each([
   ['a missing space', 'weekends', 'cafe'],
   ['a curly apostrophe in the entry', "can't", 'cafe'],
   ['a curly apostrophe in the query', 'isn’t', 'work'],
+  ['an acute accent typed as an apostrophe', 'can´t', 'cafe'],
+  ['full-width letters', 'ｃｏｐｅ', 'cafe'],
   ['a missing apostrophe', 'cant', 'cafe'],
   ['the order and the field of words', 'final resume', 'work'],
 ])('search ignores %s', (_difference, query, expectedId) => {

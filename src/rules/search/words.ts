@@ -1,4 +1,4 @@
-const APOSTROPHES_AND_ACCENTS = /['’‘`ʼ\u0300-\u036f]/g;
+import { foldText } from './foldText';
 
 const STOP_WORDS = new Set(
   `a about all always am an and are at be can cant do does dont feel feeling for from get have how i
@@ -8,7 +8,7 @@ const STOP_WORDS = new Set(
 
 /** Splits `text` into lower-case words. Apostrophes, accents, punctuation and emoji are dropped. */
 export function splitWords(text: string): string[] {
-  const plainText = text.normalize('NFKD').toLowerCase().replace(APOSTROPHES_AND_ACCENTS, '');
+  const plainText = foldText(text).toLowerCase();
   return plainText.match(/[a-z0-9]+/g) ?? [];
 }
 
