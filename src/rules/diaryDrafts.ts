@@ -6,7 +6,7 @@ import {
   type DiaryEntry,
   type DiaryFieldName,
 } from '../types/diary';
-import { parseWholeNumber, validateLength, validateWholeNumber } from './input';
+import { isBlank, parseWholeNumber, validateLength, validateWholeNumber } from './input';
 
 export const MAX_DIARY_TEXT_LENGTH = 2000;
 export const DEFAULT_INTENSITY = 50;
@@ -57,7 +57,7 @@ export function validateDraft(draft: DiaryDraft): DraftErrors {
   for (const name of DIARY_TEXT_FIELD_NAMES) {
     errors[name] = validateLength(draft[name], MAX_DIARY_TEXT_LENGTH);
   }
-  if (draft.situation.trim() === '' && draft.thought.trim() === '') {
+  if (isBlank(draft.situation) && isBlank(draft.thought)) {
     errors.situation = 'Write a situation or a thought. A few words will do.';
   }
   errors.intensityBefore = validateWholeNumber(draft.intensityBefore, MIN_INTENSITY, MAX_INTENSITY);

@@ -1,5 +1,12 @@
 export const MAX_NOTE_LENGTH = 500;
 
+/** Matches anything but whitespace and the zero-width characters that pasted text can hold. */
+const VISIBLE_CHARACTER = /[^\s\u200b-\u200f\u2060]/;
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE_CHARACTER.test(text);
+}
+
 /** Counts the code points of the trimmed `text`. Counters and length checks both use this. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;

@@ -5,7 +5,7 @@ import {
   type LaneId,
   type TaskItem,
 } from '../types/task';
-import { countCharacters, validateLength } from './input';
+import { isBlank, validateLength } from './input';
 
 export const MAX_TITLE_LENGTH = 120;
 
@@ -14,7 +14,7 @@ export const TASK_NOUNS: Record<BoardName, string> = { matrix: 'task', kanban: '
 
 /** Returns a message for the user if `text` is blank or too long. */
 export function validateTitle(text: string): string | undefined {
-  return countCharacters(text) === 0
+  return isBlank(text)
     ? `Enter a title of 1 to ${MAX_TITLE_LENGTH} characters.`
     : validateLength(text, MAX_TITLE_LENGTH);
 }
@@ -22,6 +22,11 @@ export function validateTitle(text: string): string | undefined {
 /** Trims `text` and joins its lines, which pasted text can have, with spaces. */
 export function normalizeTitle(text: string): string {
   return text.trim().replace(/\s*[\r\n]\s*/g, ' ');
+}
+
+/** Each board has one draft for a task that is not added yet. */
+export function getNewTaskDraftId(boardName: BoardName): string {
+  return `new-${boardName}`;
 }
 
 /** A task stored without a lane belongs to the first lane of its board. */

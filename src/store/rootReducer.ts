@@ -11,7 +11,7 @@ import { profileReducer } from './profile/slice';
 import { dailyQuestsReducer } from './quests/slice';
 import { remindersReducer } from './reminders/slice';
 import { techniqueSessionsReducer } from './sessions/slice';
-import { taskItemsReducer } from './tasks/slice';
+import { taskDraftsReducer, taskItemsReducer } from './tasks/slice';
 
 const combinedReducer = combineReducers({
   // Persisted: these properties make up `Records`.
@@ -24,6 +24,7 @@ const combinedReducer = combineReducers({
   diaryEntries: diaryEntriesReducer,
   diaryDrafts: diaryDraftsReducer,
   taskItems: taskItemsReducer,
+  taskDrafts: taskDraftsReducer,
   // In memory only.
   storageStatus: storageStatusReducer,
   feedback: feedbackReducer,

@@ -2,7 +2,7 @@ import type { DiaryDraft, DiaryEntry } from './diary';
 import type { PomodoroTimer } from './pomodoro';
 import type { Profile } from './profile';
 import type { AchievementEarned, ArticleState, DailyQuest, TechniqueSession } from './progress';
-import type { TaskItem } from './task';
+import type { TaskDraft, TaskItem } from './task';
 
 /** All persisted user data. Each property is stored under the key `fourleaf.<property>`. */
 export interface Records {
@@ -15,6 +15,7 @@ export interface Records {
   diaryEntries: DiaryEntry[];
   diaryDrafts: DiaryDraft[];
   taskItems: TaskItem[];
+  taskDrafts: TaskDraft[];
 }
 
 export type RecordName = keyof Records;

@@ -16,7 +16,11 @@ export const taskItemSchema = z.object({
   rank: z.optional(countSchema),
 });
 
+/** An unsaved title, as typed. `id` is the id of its task, or that of `getNewTaskDraftId`. */
+export const taskDraftSchema = z.object({ id: z.string(), title: z.string() });
+
 export type TaskItem = z.infer<typeof taskItemSchema>;
+export type TaskDraft = z.infer<typeof taskDraftSchema>;
 export type Quadrant = (typeof QUADRANTS)[number];
 export type KanbanColumn = (typeof KANBAN_COLUMNS)[number];
 export type BoardName = TaskItem['board'];

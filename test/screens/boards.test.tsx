@@ -31,9 +31,10 @@ async function typeNewTitle(text) {
 }
 
 async function editCardTitle(text) {
-  await openBoard('kanban', [CARD]);
+  const app = await openBoard('kanban', [CARD]);
   await pressTestId('task-card');
   await typeText('task-title', text);
+  return app;
 }
 
 function listTitles(laneId) {
@@ -102,6 +103,17 @@ describe('adding', () => {
     expect(screen.getByTestId('task-title')).toHaveDisplayValue('Call S');
   });
 
+  test('an unsaved title returns after leaving the board', async () => {
+    await openBoard('kanban');
+    await typeNewTitle('Call S');
+    await pressButton('Close');
+    await pressTestId('back');
+    await navigateToBoard('kanban');
+    await pressTestId('task-add');
+
+    expect(screen.getByTestId('task-title')).toHaveDisplayValue('Call S');
+  });
+
   test('the field is empty for the next card', async () => {
     await openBoard('kanban');
     await typeNewTitle('Call Sam');
@@ -131,6 +143,14 @@ describe('editing', () => {
     await editCardTitle(OVERLONG_TITLE);
     await pressButton('Close');
     expect(screen.getByTestId('toast')).toHaveTextContent(/isn’t saved yet/);
+    await pressTestId('task-card');
+
+    expect(screen.getByTestId('task-title')).toHaveDisplayValue(OVERLONG_TITLE);
+  });
+
+  test('an overlong edit returns after a kill', async () => {
+    await restartApp(await editCardTitle(OVERLONG_TITLE));
+    await navigateToBoard('kanban');
     await pressTestId('task-card');
 
     expect(screen.getByTestId('task-title')).toHaveDisplayValue(OVERLONG_TITLE);

@@ -76,3 +76,10 @@ test('entries are listed newest first', async () => {
 
   expect(selectEntriesNewestFirst(app.store.getState())).toMatchObject([{ thought: 'New' }, ENTRY]);
 });
+
+test('an entry with only zero-width characters is not saved', async () => {
+  const app = await launchStore();
+  app.store.dispatch(saveEntry(editDraft(app, undefined, { thought: '\u200b' })));
+
+  expect(app.store.getState().diaryEntries).toEqual([]);
+});

@@ -48,6 +48,7 @@ describe('titles', () => {
 
   describe.each([
     ['a blank title', ' \n '],
+    ['a title of zero-width characters', '\u200b \u200d\u2060'],
     ['a title of 121 emoji', '🌱'.repeat(121)],
   ])('%s', (_description, text) => {
     test('adds no task', async () => {

@@ -1,7 +1,7 @@
-import { createAction, createReducer, freeze, isAnyOf, original } from '@reduxjs/toolkit';
+import { createAction, createReducer, isAnyOf } from '@reduxjs/toolkit';
 import { getId } from '../../rules/rows';
 import type { DiaryDraft, DiaryEntry } from '../../types/diary';
-import { upsertDraftRows } from '../upsertDraftRows';
+import { removeStateRows, upsertDraftRows } from '../upsertDraftRows';
 
 export const entrySaved = createAction<DiaryEntry>('diary/entrySaved');
 export const entryDeleted = createAction<{ id: string }>('diary/entryDeleted');
@@ -11,15 +11,13 @@ export const draftDiscarded = createAction<{ id: string }>('diary/draftDiscarded
 export const diaryEntriesReducer = createReducer<DiaryEntry[]>([], builder => {
   builder
     .addCase(entrySaved, (entries, { payload }) => upsertDraftRows(entries, [payload], getId))
-    .addCase(entryDeleted, (entries, { payload }) =>
-      freeze(original(entries).filter(entry => entry.id !== payload.id)),
-    );
+    .addCase(entryDeleted, (entries, { payload }) => removeStateRows(entries, [payload.id]));
 });
 
 export const diaryDraftsReducer = createReducer<DiaryDraft[]>([], builder => {
   builder
     .addCase(draftChanged, (drafts, { payload }) => upsertDraftRows(drafts, [payload], getId))
     .addMatcher(isAnyOf(entrySaved, entryDeleted, draftDiscarded), (drafts, { payload }) =>
-      drafts.filter(draft => draft.id !== payload.id),
+      removeStateRows(drafts, [payload.id]),
     );
 });

@@ -10,7 +10,7 @@ import {
   techniqueSessionSchema,
 } from '../../types/progress';
 import type { RecordName, Records } from '../../types/records';
-import { taskItemSchema } from '../../types/task';
+import { taskDraftSchema, taskItemSchema } from '../../types/task';
 import { createCollectionFormat, createDocumentFormat, type RecordFormat } from './recordFormat';
 
 export const EMPTY_RECORDS: Records = {
@@ -23,6 +23,7 @@ export const EMPTY_RECORDS: Records = {
   diaryEntries: [],
   diaryDrafts: [],
   taskItems: [],
+  taskDrafts: [],
 };
 
 export const RECORD_FORMATS: { [Name in RecordName]: RecordFormat<Records[Name]> } = {
@@ -39,6 +40,7 @@ export const RECORD_FORMATS: { [Name in RecordName]: RecordFormat<Records[Name]>
   diaryEntries: createCollectionFormat(diaryEntrySchema, getId),
   diaryDrafts: createCollectionFormat(diaryDraftSchema, getId),
   taskItems: createCollectionFormat(taskItemSchema, getId),
+  taskDrafts: createCollectionFormat(taskDraftSchema, getId),
 };
 
 /** Records that one event can change together, and that are therefore saved atomically. */
@@ -60,7 +62,7 @@ export const RECORD_GROUPS: RecordGroup[] = [
     ],
   },
   { journalName: 'diaryJournal', recordNames: ['diaryEntries', 'diaryDrafts'] },
-  { journalName: 'taskJournal', recordNames: ['taskItems'] },
+  { journalName: 'taskJournal', recordNames: ['taskItems', 'taskDrafts'] },
 ];
 
 /** Returns an object with the result of `getValue` for each record of `group`. */

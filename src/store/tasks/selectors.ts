@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isTaskDone, listLaneTasks } from '../../rules/tasks';
-import type { BoardName, LaneId, TaskItem } from '../../types/task';
+import type { BoardName, LaneId, TaskDraft, TaskItem } from '../../types/task';
 import type { RootState } from '../types';
 
 export function selectTasks(state: RootState): TaskItem[] {
@@ -9,6 +9,10 @@ export function selectTasks(state: RootState): TaskItem[] {
 
 export function selectTaskById(state: RootState, taskId: string): TaskItem | undefined {
   return selectTasks(state).find(task => task.id === taskId);
+}
+
+export function selectTaskDraftById(state: RootState, draftId: string): TaskDraft | undefined {
+  return state.taskDrafts.find(draft => draft.id === draftId);
 }
 
 export const selectLaneTasks = createSelector(

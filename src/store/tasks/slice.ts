@@ -1,21 +1,38 @@
-import { createAction, createReducer, freeze, isAnyOf, original } from '@reduxjs/toolkit';
+import { createAction, createReducer, isAnyOf } from '@reduxjs/toolkit';
 import { getId } from '../../rules/rows';
-import type { TaskItem } from '../../types/task';
-import { upsertDraftRows } from '../upsertDraftRows';
+import { getNewTaskDraftId } from '../../rules/tasks';
+import type { TaskDraft, TaskItem } from '../../types/task';
+import { removeStateRows, upsertDraftRows } from '../upsertDraftRows';
 
 export const taskAdded = createAction<{ task: TaskItem }>('tasks/added');
+export const taskRenamed = createAction<{ task: TaskItem }>('tasks/renamed');
 export const taskChanged = createAction<{ task: TaskItem }>('tasks/changed');
 export const tasksDeleted = createAction<{ taskIds: string[] }>('tasks/deleted');
-export const tasksRestored = createAction<{ tasks: TaskItem[] }>('tasks/restored');
+export const tasksRestored = createAction<{ tasks: TaskItem[]; drafts: TaskDraft[] }>(
+  'tasks/restored',
+);
+export const taskDraftChanged = createAction<TaskDraft>('tasks/draftChanged');
+export const taskDraftDiscarded = createAction<{ id: string }>('tasks/draftDiscarded');
 
 export const taskItemsReducer = createReducer<TaskItem[]>([], builder => {
   builder
-    .addCase(tasksDeleted, (tasks, { payload }) => {
-      const deletedIds = new Set(payload.taskIds);
-      return freeze(original(tasks).filter(task => !deletedIds.has(task.id)));
-    })
+    .addCase(tasksDeleted, (tasks, { payload }) => removeStateRows(tasks, payload.taskIds))
     .addCase(tasksRestored, (tasks, { payload }) => upsertDraftRows(tasks, payload.tasks, getId))
-    .addMatcher(isAnyOf(taskAdded, taskChanged), (tasks, { payload }) =>
+    .addMatcher(isAnyOf(taskAdded, taskRenamed, taskChanged), (tasks, { payload }) =>
       upsertDraftRows(tasks, [payload.task], getId),
+    );
+});
+
+export const taskDraftsReducer = createReducer<TaskDraft[]>([], builder => {
+  builder
+    .addCase(taskDraftChanged, (drafts, { payload }) => upsertDraftRows(drafts, [payload], getId))
+    .addCase(taskDraftDiscarded, (drafts, { payload }) => removeStateRows(drafts, [payload.id]))
+    .addCase(taskAdded, (drafts, { payload }) =>
+      removeStateRows(drafts, [getNewTaskDraftId(payload.task.board)]),
+    )
+    .addCase(taskRenamed, (drafts, { payload }) => removeStateRows(drafts, [payload.task.id]))
+    .addCase(tasksDeleted, (drafts, { payload }) => removeStateRows(drafts, payload.taskIds))
+    .addCase(tasksRestored, (drafts, { payload }) =>
+      upsertDraftRows(drafts, payload.drafts, getId),
     );
 });

@@ -1,12 +1,30 @@
 import { formatCount } from '../../rules/formatting';
+import { isBlank } from '../../rules/input';
 import { getId } from '../../rules/rows';
 import { normalizeTitle, placeTask, TASK_NOUNS, validateTitle } from '../../rules/tasks';
-import type { BoardName, LaneId, TaskItem } from '../../types/task';
+import type { BoardName, LaneId, TaskDraft, TaskItem } from '../../types/task';
 import { toastShown } from '../feedback/slice';
 import { triggerHaptic } from '../feedback/thunks';
 import type { AppThunk } from '../types';
 import { selectDoneTasks, selectTaskById, selectTasks } from './selectors';
-import { taskAdded, taskChanged, tasksDeleted, tasksRestored } from './slice';
+import {
+  taskAdded,
+  taskChanged,
+  taskDraftChanged,
+  taskDraftDiscarded,
+  taskRenamed,
+  tasksDeleted,
+  tasksRestored,
+} from './slice';
+
+/** Keeps `draft` for as long as its title is neither blank nor the saved one. */
+export function updateTaskDraft(draft: TaskDraft): AppThunk {
+  return (dispatch, getState) => {
+    const savedTitle = selectTaskById(getState(), draft.id)?.title;
+    const isObsolete = isBlank(draft.title) || draft.title.trim() === savedTitle;
+    dispatch(isObsolete ? taskDraftDiscarded({ id: draft.id }) : taskDraftChanged(draft));
+  };
+}
 
 /** The caller supplies `taskId`, so that a repeated call does not add a second task. */
 export function addTask(taskId: string, text: string, laneId: LaneId): AppThunk {
@@ -23,8 +41,14 @@ export function addTask(taskId: string, text: string, laneId: LaneId): AppThunk 
 export function renameTask(taskId: string, text: string): AppThunk {
   return (dispatch, getState) => {
     const task = selectTaskById(getState(), taskId);
-    if (task && !validateTitle(text) && text !== task.title) {
-      dispatch(taskChanged({ task: { ...task, title: normalizeTitle(text) } }));
+    if (!task || validateTitle(text)) {
+      return;
+    }
+    const title = normalizeTitle(text);
+    if (title === task.title) {
+      dispatch(taskDraftDiscarded({ id: taskId }));
+    } else {
+      dispatch(taskRenamed({ task: { ...task, title } }));
     }
   };
 }
@@ -53,9 +77,11 @@ export function setTaskDone(taskId: string, done: boolean): AppThunk {
 }
 
 function deleteWithUndo(tasks: TaskItem[], message: string): AppThunk {
-  return dispatch => {
-    dispatch(tasksDeleted({ taskIds: tasks.map(getId) }));
-    const event = tasksRestored({ tasks });
+  return (dispatch, getState) => {
+    const taskIds = tasks.map(getId);
+    const drafts = getState().taskDrafts.filter(draft => taskIds.includes(draft.id));
+    dispatch(tasksDeleted({ taskIds }));
+    const event = tasksRestored({ tasks, drafts });
     dispatch(
       toastShown({ tone: 'info', message, action: { type: 'dispatch', label: 'Undo', event } }),
     );

@@ -25,7 +25,7 @@ interface TaskEditorProps {
 export function TaskEditor(props: TaskEditorProps) {
   const { board, target, isVisible, onSelectLane, onAdd, onMove, onClose } = props;
   const dispatch = useAppDispatch();
-  const { text, error, changeText, submitText } = useTitleDraft(target);
+  const { text, error, changeText, submitText } = useTitleDraft(board.name, target);
   const isNew = target.mode === 'add';
 
   /** Returns false, and leaves the sheet open, if the title is invalid. */
@@ -44,13 +44,16 @@ export function TaskEditor(props: TaskEditorProps) {
 
   /** Saves a valid edit. Any other text stays in its draft. */
   function closeSheet() {
-    if (isNew || !saveAndClose()) {
-      onClose();
+    onClose();
+    if (isNew) {
+      return;
     }
     const lengthError = validateLength(text, MAX_TITLE_LENGTH);
-    if (!isNew && lengthError) {
+    if (lengthError) {
       const message = 'The new title isn’t saved yet';
       dispatch(toastShown({ tone: 'error', message, details: [lengthError] }));
+    } else if (submitText()) {
+      dispatch(renameTask(target.task.id, text));
     }
   }
 

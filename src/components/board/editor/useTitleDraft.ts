@@ -1,36 +1,33 @@
 import { useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { validateLength } from '../../../rules/input';
-import { MAX_TITLE_LENGTH, validateTitle } from '../../../rules/tasks';
+import { getNewTaskDraftId, MAX_TITLE_LENGTH, validateTitle } from '../../../rules/tasks';
+import { selectTaskDraftById } from '../../../store/tasks/selectors';
+import { updateTaskDraft } from '../../../store/tasks/thunks';
+import type { BoardName } from '../../../types/task';
 import type { EditorTarget } from './useEditorTarget';
 
-const NEW_TASK_KEY = 'new';
-
-/** Holds the typed title. Unsaved text is kept per task and returns when the task is reopened. */
-export function useTitleDraft(target: EditorTarget) {
-  const [unsavedTexts, setUnsavedTexts] = useState<Record<string, string | undefined>>({});
-  const draftKey = target.mode === 'edit' ? target.task.id : NEW_TASK_KEY;
+/** Holds the typed title. Each change is stored as a draft, which returns when `target` reopens. */
+export function useTitleDraft(boardName: BoardName, target: EditorTarget) {
+  const dispatch = useAppDispatch();
+  const draftId = target.mode === 'edit' ? target.task.id : getNewTaskDraftId(boardName);
   const savedTitle = target.mode === 'edit' ? target.task.title : '';
-  const initialField = { target, text: unsavedTexts[draftKey] ?? savedTitle, isSubmitted: false };
+  const draft = useAppSelector(state => selectTaskDraftById(state, draftId));
+
+  // Local state keeps the text on screen while the sheet closes, after a save removed the draft.
+  const initialField = { target, text: draft?.title ?? savedTitle, isSubmitted: false };
   const [lastField, setField] = useState(initialField);
   const { text, isSubmitted } = lastField.target === target ? lastField : initialField;
 
-  function setUnsavedText(unsavedText: string | undefined) {
-    setUnsavedTexts(texts => ({ ...texts, [draftKey]: unsavedText }));
-  }
-
   function changeText(nextText: string) {
     setField({ target, text: nextText, isSubmitted: false });
-    setUnsavedText(nextText.trim() === '' ? undefined : nextText);
+    dispatch(updateTaskDraft({ id: draftId, title: nextText }));
   }
 
   /** Returns true if `text` is valid, in which case the caller must save it. */
   function submitText(): boolean {
-    const isValid = validateTitle(text) === undefined;
     setField({ target, text, isSubmitted: true });
-    if (isValid) {
-      setUnsavedText(undefined);
-    }
-    return isValid;
+    return validateTitle(text) === undefined;
   }
 
   // A blank field is an error only after an attempt to save it.
