@@ -8,6 +8,12 @@ import { isStreakAlive } from './streak';
 /** A device further behind the set on screen than this is assumed to have a corrected clock. */
 const MAX_DAYS_BEHIND = 14;
 
+/** Returns the earliest date on which a new set replaces the one dated `setDate`. */
+export function getNextSetDate(setDate: LocalDate, today: LocalDate): LocalDate {
+  const isClockCorrected = countDaysBetween(today, setDate) > MAX_DAYS_BEHIND;
+  return shiftDate(isClockCorrected ? today : setDate, 1);
+}
+
 function findLatestSetDate(quests: DailyQuest[]): LocalDate | undefined {
   return quests
     .map(quest => quest.date)

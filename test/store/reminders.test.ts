@@ -2,6 +2,8 @@ import { settingsChanged } from '../../src/store/events';
 import { activateApp } from '../../src/store/lifecycle';
 import { selectQuestSet } from '../../src/store/quests/selectors';
 import { completeQuest, swapQuest, undoQuest } from '../../src/store/quests/thunks';
+import { requestReminderPermission } from '../../src/store/reminders/thunks';
+import { openOnDay } from '../support/quests';
 import { createProfileRecord } from '../support/records';
 import { flushPromises, launchStore, readStoredData, restartStore } from '../support/store';
 
@@ -68,6 +70,25 @@ describe('a reminder at 20:00', () => {
     expect(services.reminders.scheduled.time).toEqual(TODAY_AT_20);
   });
 
+  test('skips every day on which a finished set stays after the clock steps back', async () => {
+    const app = await launchWithReminder();
+    await completeQuests(app.store);
+    openOnDay(app, -3);
+    await flushPromises();
+
+    expect(app.services.reminders.scheduled.time).toEqual(TOMORROW_AT_20);
+  });
+
+  test('does not wait for a finished set that is more than 14 days ahead', async () => {
+    const app = await launchWithReminder();
+    openOnDay(app, 15);
+    await completeQuests(app.store);
+    openOnDay(app, 0);
+    await flushPromises();
+
+    expect(app.services.reminders.scheduled.time).toEqual(TOMORROW_AT_20);
+  });
+
   test('stays at 20:00 across the end of daylight saving time', async () => {
     jest.setSystemTime(new Date('2026-10-24T21:00:00+02:00'));
     const { services } = await launchWithReminder();
@@ -104,6 +125,37 @@ describe('a reminder at 20:00', () => {
 
     expect(store.getState().feedback.toast.message).toMatch(/reminder couldn’t be set/);
   });
+
+  test('shows an error if cancelling fails', async () => {
+    const { store, services } = await launchWithReminder();
+    services.reminders.cancel.mockRejectedValueOnce(new Error('Injected cancellation failure'));
+    await dispatchAndFlush(store, settingsChanged({ reminderEnabled: false }));
+
+    expect(store.getState().feedback.toast.message).toMatch(/reminder may still arrive/);
+  });
+
+  test('stays on if the permission cannot be read', async () => {
+    const { store, services } = await launchWithReminder();
+    services.reminders.permission.mockRejectedValueOnce(new Error('Injected permission failure'));
+    await dispatchAndFlush(store, activateApp());
+
+    expect(store.getState().profile.reminderEnabled).toBe(true);
+  });
+});
+
+test('a failed cancellation shows no error if the reminder was already off', async () => {
+  const { store, services } = await launchStore();
+  services.reminders.cancel.mockRejectedValueOnce(new Error('Injected cancellation failure'));
+  await dispatchAndFlush(store, activateApp());
+
+  expect(store.getState().feedback.toast).toBeNull();
+});
+
+test('a permission request that rejects counts as denied', async () => {
+  const { store, services } = await launchStore();
+  services.reminders.requestPermission.mockRejectedValueOnce(new Error('Injected prompt failure'));
+
+  expect(await store.dispatch(requestReminderPermission())).toBe(false);
 });
 
 describe('permission revoked in the system settings', () => {

@@ -3,7 +3,7 @@ import { appActivated, dayChanged, progressReset } from '../events';
 import { selectSettings } from '../profile/selectors';
 import { selectPendingQuests } from '../quests/selectors';
 import type { RootState, StartListening } from '../types';
-import { refreshReminderPermission, syncReminderSchedule } from './thunks';
+import { cancelReminder, refreshReminderPermission, scheduleReminder } from './thunks';
 
 const requiresRescheduling = isAnyOf(appActivated, dayChanged, progressReset);
 
@@ -24,6 +24,10 @@ export function registerReminderListeners(startListening: StartListening): void 
       state.storageStatus.isLoaded &&
       (requiresRescheduling(action) ||
         selectScheduleKey(state) !== selectScheduleKey(previousState)),
-    effect: (_action, { dispatch }) => dispatch(syncReminderSchedule()),
+    effect: async (_action, { dispatch, getState, getOriginalState }) => {
+      const wasEnabled = selectSettings(getOriginalState()).reminderEnabled;
+      const isEnabled = selectSettings(getState()).reminderEnabled;
+      await dispatch(isEnabled ? scheduleReminder() : cancelReminder(wasEnabled));
+    },
   });
 }
