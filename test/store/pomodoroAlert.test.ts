@@ -2,7 +2,8 @@ import { resetProgress } from '../../src/store/persistence/thunks';
 import { runTimerCommand, startTimer } from '../../src/store/pomodoro/thunks';
 import { activateAfter, launchRunningTimer, MINUTE_MS } from '../support/pomodoro';
 import { createDiaryRecord, NOW } from '../support/records';
-import { flushPromises } from '../support/store';
+import { failOperation, launchWithFailedReads, recoverStorage } from '../support/storage';
+import { flushPromises, launchStore } from '../support/store';
 
 const END_TIME = new Date(NOW.getTime() + 25 * MINUTE_MS);
 
@@ -38,11 +39,36 @@ test.each([
   expect(services.timerAlert.scheduled).toBeNull();
 });
 
+test('a failed reset that removed the timer cancels the alert', async () => {
+  const { store, services, storage } = await launchRunningTimer();
+  failOperation(storage, 'remove', ['dailyQuests']);
+  await store.dispatch(resetProgress());
+  await flushPromises();
+
+  expect(services.timerAlert.scheduled).toBeNull();
+});
+
+test('a launch without a running block cancels an alert left by an earlier launch', async () => {
+  const { services } = await launchStore({
+    configureServices: ({ timerAlert }) => timerAlert.set(END_TIME, 'Stale alert'),
+  });
+
+  expect(services.timerAlert.scheduled).toBeNull();
+});
+
+test('a running block that is read on a retry gets its alert', async () => {
+  const { storage } = await launchRunningTimer();
+  const app = await launchWithFailedReads(storage.values, ['pomodoroTimer']);
+  await recoverStorage(app);
+
+  expect(app.services.timerAlert.scheduled).toMatchObject({ time: END_TIME });
+});
+
 test('the natural end of a block does not cancel its alert', async () => {
   const { services } = await launchRunningTimer();
   await jest.advanceTimersByTimeAsync(25 * MINUTE_MS);
 
-  expect(services.timerAlert.cancel).not.toHaveBeenCalled();
+  expect(services.timerAlert.scheduled).toMatchObject({ time: END_TIME });
 });
 
 test('activation just before the end does not replace the alert', async () => {

@@ -1,7 +1,7 @@
 import { getRemainingMs } from '../../rules/pomodoro';
-import { appActivated, progressReset } from '../events';
+import { appActivated, progressReset, recordsLoaded } from '../events';
 import type { StartListening } from '../types';
-import { cancelAlert, refreshAlert, scheduleAlert } from './alertThunks';
+import { cancelAlert, refreshAlert, scheduleAlert, syncAlert } from './alertThunks';
 import { selectTimer } from './selectors';
 import { alertRetried, timerChanged } from './slice';
 import { checkTimer } from './thunks';
@@ -43,6 +43,10 @@ function registerAlertListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appActivated,
     effect: (_action, { dispatch }) => dispatch(refreshAlert()),
+  });
+  startListening({
+    actionCreator: recordsLoaded,
+    effect: (_action, { dispatch }) => dispatch(syncAlert()),
   });
   startListening({
     actionCreator: progressReset,
