@@ -4,6 +4,7 @@ import type { SessionReport } from './sessions';
 export const BLOCKS_PER_CYCLE = 4;
 
 type StartedTimer = Exclude<PomodoroTimer, { status: 'idle' }>;
+type RunningTimer = Extract<PomodoroTimer, { status: 'running' }>;
 
 export type TimerCommand =
   /** Starts an idle block with `durationMs`. A paused block resumes with its own duration. */
@@ -92,7 +93,11 @@ export function reduceTimer(
 }
 
 /** The id derives from `startedAt`, so a block that is finished twice is recorded once. */
-export function createBlockReport({ startedAt, durationMs }: StartedTimer): SessionReport {
+export function createBlockReport({
+  startedAt,
+  durationMs,
+  endsAtMs,
+}: RunningTimer): SessionReport {
   const durationSeconds = Math.round(durationMs / 1000);
   return {
     id: `pomodoro-${startedAt}`,
@@ -100,5 +105,6 @@ export function createBlockReport({ startedAt, durationMs }: StartedTimer): Sess
     startedAt,
     secondsListened: durationSeconds,
     durationSeconds,
+    lastActiveAtMs: endsAtMs,
   };
 }

@@ -41,9 +41,9 @@ export const sessionRecorded = createAction<{
   profile: Profile;
   session: TechniqueSession;
   rewards: Rewards;
-  /** True if the rewards must not be announced, as after Panic help. */
-  isSilent: boolean;
 }>('session/recorded');
+/** A completed session ended, so the rewards that it was recorded with can be announced. */
+export const sessionFinished = createAction<{ rewards: Rewards }>('session/finished');
 
 export const articleRead = createAction<{ articleState: ArticleState; rewards: Rewards }>(
   'article/read',

@@ -2,6 +2,7 @@ import { selectAchievementStatuses } from '../../src/store/achievements/selector
 import { completeQuest, undoQuest } from '../../src/store/quests/thunks';
 import { recordSession } from '../../src/store/sessions/thunks';
 import { createProfileRecord, createQuestRecord, NOW, YESTERDAY } from '../support/records';
+import { createSessionReport } from '../support/sessions';
 import { launchStore, restartStore } from '../support/store';
 
 const QUEST = createQuestRecord();
@@ -55,8 +56,7 @@ test.each([
   [240, ['sessions-1']],
 ])('hearing %i of 300 seconds earns %j', async (secondsListened, expectedIds) => {
   const { store } = await launchStore();
-  const report = { id: 'session-1', techniqueId: 'diaphragmatic', startedAt: NOW.toISOString() };
-  store.dispatch(recordSession({ ...report, secondsListened, durationSeconds: 300 }));
+  store.dispatch(recordSession(createSessionReport({ secondsListened })));
 
   expect(listEarnedIds(store)).toEqual(expectedIds);
 });

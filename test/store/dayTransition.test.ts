@@ -10,7 +10,8 @@ import {
   openAtTime,
   openOnDay,
 } from '../support/quests';
-import { createSessionRecord, TODAY } from '../support/records';
+import { TODAY } from '../support/records';
+import { createSessionReport } from '../support/sessions';
 import { launchStore, restartStore } from '../support/store';
 
 const TOMORROW = '2026-10-15';
@@ -155,7 +156,7 @@ describe('when the clock steps back three days', () => {
   test('the session cap does not restart', () => {
     [0, 0, 0, -3].forEach((dayOffset, index) => {
       openOnDay(app, dayOffset);
-      const report = createSessionRecord({ id: `session-${index}`, durationSeconds: 300 });
+      const report = createSessionReport({ id: `session-${index}` });
       app.store.dispatch(recordSession(report));
     });
     expect(getProfile(app).totalXp).toBe(15);

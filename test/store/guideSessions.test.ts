@@ -1,3 +1,4 @@
+import { toastDismissed } from '../../src/store/feedback/slice';
 import { resetProgress } from '../../src/store/persistence/thunks';
 import { guideStopped, seekBackRequested } from '../../src/store/playback/slice';
 import { stopOwnedGuide, togglePlayback } from '../../src/store/playback/thunks';
@@ -8,7 +9,16 @@ import {
   playGuide,
   WITHOUT_RECORDINGS,
 } from '../support/playback';
-import { launchStore, readStoredData } from '../support/store';
+import { createProfileRecord, TODAY } from '../support/records';
+import { launchStore, readStoredData, restartStore } from '../support/store';
+
+/** Moves the clock by `durationMs` without running timers, as on a locked phone, then ticks once. */
+async function suspendTimers(durationMs) {
+  const clockSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 5000);
+  jest.setSystemTime(Date.now() + durationMs);
+  await advanceSeconds(0.1);
+  clockSpy.mockRestore();
+}
 
 describe.each([
   ['a recorded guide', {}],
@@ -76,6 +86,38 @@ describe.each([
     ]);
   });
 
+  test('killed after 240 of 300 seconds keeps its session and XP', async () => {
+    await playGuide(app, 240);
+    const { store } = await restartStore(app);
+
+    expect(store.getState()).toMatchObject({
+      techniqueSessions: [{ secondsListened: 240, completed: true }],
+      profile: { totalXp: 5 },
+    });
+  });
+
+  test('played to its end gives XP once', async () => {
+    await playGuide(app, 301);
+
+    expect(app.store.getState().profile.totalXp).toBe(5);
+  });
+
+  test('announces nothing before it ends', async () => {
+    await playGuide(app, 299);
+
+    expect(app.store.getState().feedback.toast).toBeNull();
+    expect(app.services.haptics.trigger).not.toHaveBeenCalled();
+  });
+
+  test('announces its XP and achievement when it ends', async () => {
+    await playGuide(app, 301);
+
+    expect(app.store.getState().feedback.toast).toMatchObject({
+      message: '+5 XP · Session complete',
+      details: [expect.stringMatching(/^Achievement/)],
+    });
+  });
+
   test('saves nothing when progress is reset', async () => {
     await playGuide(app, 290);
     await app.store.dispatch(resetProgress());
@@ -130,10 +172,42 @@ test('an owner cannot stop a guide that replaced its own', async () => {
 test('timed captions catch up after timers were suspended', async () => {
   const app = await launchStore(WITHOUT_RECORDINGS);
   await playGuide(app, 10);
-  const clockSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 5000);
-  jest.setSystemTime(Date.now() + 60_000);
-  await advanceSeconds(0.1);
-  clockSpy.mockRestore();
+  await suspendTimers(60_000);
 
   expect(getPositionSeconds(app)).toBeCloseTo(70.1);
+});
+
+test('timed captions that end while locked overnight count for the day they ran', async () => {
+  const app = await launchStore(WITHOUT_RECORDINGS);
+  await playGuide(app, 10);
+  await suspendTimers(24 * 3_600_000);
+
+  expect(getSessions(app)).toMatchObject([{ date: TODAY, completed: true }]);
+});
+
+test('a level reached during a guide is celebrated when the guide ends', async () => {
+  const app = await launchStore({ records: { profile: createProfileRecord({ totalXp: 95 }) } });
+  await playGuide(app, 299);
+  expect(app.store.getState().feedback.celebratedLevel).toBeNull();
+  await advanceSeconds(2);
+
+  expect(app.store.getState().feedback.celebratedLevel).toBe(2);
+});
+
+test('an abandoned guide does not repeat the reward of the previous one', async () => {
+  const app = await launchStore();
+  await playGuide(app, 301);
+  app.store.dispatch(toastDismissed());
+  await playGuide(app, 10);
+  app.store.dispatch(guideStopped());
+
+  expect(app.store.getState().feedback.toast).toBeNull();
+});
+
+test('a reset discards the reward of the running guide', async () => {
+  const app = await launchStore();
+  await playGuide(app, 290);
+  await app.store.dispatch(resetProgress());
+
+  expect(app.store.getState().feedback.toast).toBeNull();
 });

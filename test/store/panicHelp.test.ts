@@ -10,6 +10,7 @@ import {
   playGuide,
   WITHOUT_RECORDINGS,
 } from '../support/playback';
+import { activateAfter, launchRunningTimer, MINUTE_MS } from '../support/pomodoro';
 import { createSeededStorage, flushPromises, launchStore } from '../support/store';
 
 const PANIC_HELP = { techniqueId: 'panic-breathing', isPanicHelp: true };
@@ -83,6 +84,15 @@ test('a guide that Panic help interrupts keeps its XP without a success vibratio
   await playGuide(app, 1, PANIC_HELP);
 
   expect(getSessions(app)).toMatchObject([{ techniqueId: 'stop', xpAwarded: 5 }]);
+  expect(app.services.haptics.trigger).not.toHaveBeenCalled();
+});
+
+test('a Pomodoro block that ends during Panic help gives no success vibration', async () => {
+  const app = await launchRunningTimer();
+  await playGuide(app, 1, PANIC_HELP);
+  await activateAfter(app, 25 * MINUTE_MS);
+
+  expect(getSessions(app)).toMatchObject([{ techniqueId: 'pomodoro' }]);
   expect(app.services.haptics.trigger).not.toHaveBeenCalled();
 });
 

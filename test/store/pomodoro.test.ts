@@ -2,7 +2,10 @@ import { getRemainingMs } from '../../src/rules/pomodoro';
 import { settingsChanged } from '../../src/store/events';
 import { runTimerCommand, startTimer } from '../../src/store/pomodoro/thunks';
 import { activateAfter, launchRunningTimer, MINUTE_MS } from '../support/pomodoro';
+import { TODAY } from '../support/records';
 import { launchStore, restartStore } from '../support/store';
+
+const DAY_MINUTES = 24 * 60;
 
 function getRemainingMinutes({ store }) {
   return getRemainingMs(store.getState().pomodoroTimer, Date.now()) / MINUTE_MS;
@@ -46,6 +49,29 @@ test('a block that ended while the device was locked counts on activation', asyn
   await activateAfter(app, 30 * MINUTE_MS);
 
   expect(app.store.getState().techniqueSessions).toHaveLength(1);
+});
+
+test('a block found finished two days later counts for the day it ended', async () => {
+  const { store } = await restartAfterMinutes(await launchRunningTimer(), 2 * DAY_MINUTES);
+
+  expect(store.getState().techniqueSessions).toMatchObject([{ date: TODAY }]);
+});
+
+test('a block that ends while the clock is behind counts for the set on screen', async () => {
+  const app = await launchStore();
+  await activateAfter(app, -3 * DAY_MINUTES * MINUTE_MS);
+  app.store.dispatch(startTimer());
+  await activateAfter(app, DAY_MINUTES * MINUTE_MS);
+
+  expect(app.store.getState().techniqueSessions).toMatchObject([{ date: TODAY }]);
+});
+
+test('a start just after the end of a work block gives the break its own length', async () => {
+  const app = await launchRunningTimer();
+  jest.setSystemTime(Date.now() + 25 * MINUTE_MS);
+  app.store.dispatch(startTimer());
+
+  expect(getRemainingMinutes(app)).toBe(5);
 });
 
 test('a block whose session is already stored is not recorded again', async () => {

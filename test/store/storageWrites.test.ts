@@ -7,7 +7,8 @@ import {
   launchWithStreak,
   openOnDay,
 } from '../support/quests';
-import { createDoneQuestRecords, createSessionRecord, NOW } from '../support/records';
+import { createDoneQuestRecords, NOW } from '../support/records';
+import { createSessionReport } from '../support/sessions';
 import {
   captureKillStates,
   delayNextWrite,
@@ -64,9 +65,7 @@ describe('a kill between any two writes shows all or nothing of', () => {
     expectAtomicChange(() => app.store.dispatch(swapQuest(getVisibleQuests(app)[0].id))));
 
   test('a session', () =>
-    expectAtomicChange(() =>
-      app.store.dispatch(recordSession(createSessionRecord({ durationSeconds: 300 }))),
-    ));
+    expectAtomicChange(() => app.store.dispatch(recordSession(createSessionReport()))));
 
   test('onboarding', async () => {
     app = await launchFromValues([]);

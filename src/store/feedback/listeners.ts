@@ -1,6 +1,6 @@
 import { ACHIEVEMENTS } from '../../content/achievements';
 import { getArticle } from '../../content/articles';
-import { articleRead, questCompleted, sessionRecorded, type Rewards } from '../events';
+import { articleRead, questCompleted, sessionFinished, type Rewards } from '../events';
 import type { AppThunk, StartListening } from '../types';
 import { celebrationStarted, toastShown, type Toast } from './slice';
 import { triggerHaptic } from './thunks';
@@ -51,12 +51,9 @@ export function registerFeedbackListeners(startListening: StartListening): void 
   });
 
   startListening({
-    actionCreator: sessionRecorded,
-    effect: ({ payload }, { dispatch }) => {
-      if (payload.session.completed && !payload.isSilent) {
-        dispatch(announceRewards('Session complete', payload.rewards));
-      }
-    },
+    actionCreator: sessionFinished,
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(announceRewards('Session complete', payload.rewards)),
   });
 
   startListening({

@@ -1,15 +1,11 @@
-import { appActivated, progressReset } from '../events';
+import { appActivated, progressReset, sessionFinished, type Rewards } from '../events';
 import { celebrationEnded, toastDismissed } from '../feedback/slice';
 import { selectSettings } from '../profile/selectors';
 import { recordSession } from '../sessions/thunks';
 import type { RootState, StartListening } from '../types';
 import { runGuide, type GuideRunner } from './runGuide';
-import { selectActivePlayback, selectNeedsScreenAwake } from './selectors';
+import { selectActivePlayback, selectIsPanicHelpActive, selectNeedsScreenAwake } from './selectors';
 import { guidePaused, guideResumed, playbackChanged, seekBackRequested } from './slice';
-
-function selectIsPanicHelpActive(state: RootState): boolean {
-  return selectActivePlayback(state)?.isPanicHelp ?? false;
-}
 
 function createChangePredicate(selectValue: (state: RootState) => unknown) {
   return (_action: unknown, state: RootState, previousState: RootState) =>
@@ -18,13 +14,18 @@ function createChangePredicate(selectValue: (state: RootState) => unknown) {
 
 export function registerPlaybackListeners(startListening: StartListening): void {
   let runner: GuideRunner | null = null;
+  /** Saved when the running guide reached completion, and announced when it ends. */
+  let pendingRewards: Rewards | null = null;
 
-  // Every way of ending a guide passes through here, so its session is saved exactly once.
+  // Every way of starting or ending a guide passes through here.
   startListening({
     predicate: createChangePredicate(state => selectActivePlayback(state)?.sessionId),
     effect: async (action, { dispatch, getState, getOriginalState, take, extra }) => {
-      const isSilent = [getOriginalState(), getState()].some(selectIsPanicHelpActive);
-      const report = runner?.stop();
+      const involvesPanicHelp = [getOriginalState(), getState()].some(selectIsPanicHelpActive);
+      const finalReport = runner?.stop();
+      const rewards = pendingRewards;
+      pendingRewards = null;
+
       const playback = selectActivePlayback(getState());
       runner =
         playback &&
@@ -32,14 +33,21 @@ export function registerPlaybackListeners(startListening: StartListening): void 
           services: extra.services,
           getVolume: () => selectSettings(getState()).volume,
           onChange: change => dispatch(playbackChanged(change)),
+          onSessionCompleted(report) {
+            pendingRewards = dispatch(recordSession(report));
+          },
         });
 
-      if (report && !progressReset.match(action)) {
-        // Panic help can end before the records have loaded.
-        if (!getState().storageStatus.isLoaded) {
-          await take(appActivated.match);
-        }
-        dispatch(recordSession(report, { isSilent }));
+      if (!finalReport || progressReset.match(action)) {
+        return;
+      }
+      // Panic help can end before the records have loaded.
+      if (!getState().storageStatus.isLoaded) {
+        await take(appActivated.match);
+      }
+      dispatch(recordSession(finalReport));
+      if (rewards && !involvesPanicHelp) {
+        dispatch(sessionFinished({ rewards }));
       }
     },
   });

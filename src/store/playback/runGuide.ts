@@ -11,7 +11,7 @@ import {
   hasEnded,
   setPosition,
 } from '../../rules/guideTimeline';
-import type { SessionReport } from '../../rules/sessions';
+import { isSessionCompleted, type SessionReport } from '../../rules/sessions';
 import type { Services } from '../../services';
 import { createStopwatch } from './createStopwatch';
 import { openRecording, type Recording, type RecordingEvent } from './openRecording';
@@ -24,6 +24,8 @@ interface RunnerContext {
   services: Services;
   getVolume(): number;
   onChange(change: PlaybackChange): void;
+  /** Called once, as soon as enough was heard, and at the latest during `stop`. */
+  onSessionCompleted(report: SessionReport): void;
 }
 
 export interface GuideRunner {
@@ -36,12 +38,14 @@ export interface GuideRunner {
 
 /** Plays a guide from its recording, or from the clock if that is missing or fails. */
 export function runGuide(playback: Playback, context: RunnerContext): GuideRunner {
-  const { services, getVolume, onChange } = context;
-  const { sessionId, techniqueId, minutes, startedAt, isPanicHelp, audioStatus } = playback;
+  const { services, getVolume, onChange, onSessionCompleted } = context;
+  const { sessionId: id, techniqueId, minutes, startedAt, isPanicHelp, audioStatus } = playback;
   const { technique, durationSeconds, audioFile } = getGuide(techniqueId, minutes);
   const measureLapMs = createStopwatch();
   let timeline = createTimeline({ durationMs: durationSeconds * 1000, isPanicHelp, audioStatus });
   let isPlaying = false;
+  let isCompleted = false;
+  let lastActiveAtMs = Date.now();
   let tickTimer: ReturnType<typeof setInterval> | undefined;
   let recording: Recording | undefined;
 
@@ -49,15 +53,27 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
     const elapsedMs = measureLapMs();
     if (isPlaying) {
       timeline = advanceTimeline(timeline, elapsedMs);
+      // The start of the interval: after suspended timers its end can be on a later date.
+      lastActiveAtMs = Date.now() - elapsedMs;
     }
   }
 
-  function publishPosition(): void {
+  function createReport(): SessionReport {
+    const secondsListened = getSecondsListened(timeline);
+    return { id, techniqueId, startedAt, secondsListened, durationSeconds, lastActiveAtMs };
+  }
+
+  function publishProgress(): void {
     getPositionChannel(services).publish({
       positionSeconds: getPositionSeconds(timeline),
       timestampMs: Date.now(),
       isAdvancing: isPlaying && canAdvance(timeline),
     });
+    const report = createReport();
+    if (!isCompleted && isSessionCompleted(report)) {
+      isCompleted = true;
+      onSessionCompleted(report);
+    }
   }
 
   function setPlaying(shouldPlay: boolean): void {
@@ -65,7 +81,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
     isPlaying = shouldPlay;
     clearInterval(tickTimer);
     tickTimer = shouldPlay ? setInterval(handleTick, TICK_INTERVAL_MS) : undefined;
-    publishPosition();
+    publishProgress();
   }
 
   function switchToCaptions(): void {
@@ -76,7 +92,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
 
   function handleTick(): void {
     applyElapsedTime();
-    publishPosition();
+    publishProgress();
     if (hasEnded(timeline)) {
       onChange({ status: 'finished' });
     } else if (hasAudioTimedOut(timeline)) {
@@ -100,7 +116,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
           onChange({ audioStatus: 'started' });
         }
         timeline = applyProgress(timeline, event.positionSeconds * 1000);
-        publishPosition();
+        publishProgress();
         break;
       case 'playing':
       case 'paused':
@@ -142,14 +158,13 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
       applyElapsedTime();
       timeline = applySeekBack(timeline);
       recording?.seekTo(getPositionSeconds(timeline));
-      publishPosition();
+      publishProgress();
     },
     applyVolume: () => recording?.setVolume(getVolume()),
     stop() {
       setPlaying(false);
       recording?.close();
-      const secondsListened = getSecondsListened(timeline);
-      return { id: sessionId, techniqueId, startedAt, secondsListened, durationSeconds };
+      return createReport();
     },
   };
 }

@@ -8,6 +8,10 @@ export function selectActivePlayback({ playback }: RootState): Playback | null {
   return playback?.status === 'finished' ? null : playback;
 }
 
+export function selectIsPanicHelpActive(state: RootState): boolean {
+  return selectActivePlayback(state)?.isPanicHelp ?? false;
+}
+
 /** The guide that `ownerId` started, also once it has finished. */
 export function selectOwnedPlayback({ playback }: RootState, ownerId: string): Playback | null {
   return playback?.ownerId === ownerId ? playback : null;

@@ -1,4 +1,5 @@
 import { createBlockReport, reduceTimer, type TimerCommand } from '../../rules/pomodoro';
+import { sessionFinished } from '../events';
 import { toastShown } from '../feedback/slice';
 import { triggerHaptic } from '../feedback/thunks';
 import { recordSession } from '../sessions/thunks';
@@ -24,7 +25,10 @@ export function checkTimer(previousRemainingMs = Infinity): AppThunk {
     }
 
     if (timer.phase === 'work') {
-      dispatch(recordSession(createBlockReport(timer)));
+      const rewards = dispatch(recordSession(createBlockReport(timer)));
+      if (rewards) {
+        dispatch(sessionFinished({ rewards }));
+      }
     } else if (nowMs - timer.endsAtMs <= MAX_ANNOUNCEMENT_DELAY_MS) {
       dispatch(toastShown({ tone: 'info', message: 'Your Pomodoro break is over.' }));
       dispatch(triggerHaptic('success'));
@@ -46,6 +50,9 @@ export function runTimerCommand(command: TimerCommand): AppThunk {
 }
 
 export function startTimer(): AppThunk {
-  return (dispatch, getState) =>
+  return (dispatch, getState) => {
+    // A block that is due ends first, so that the duration is that of the next phase.
+    dispatch(checkTimer());
     dispatch(runTimerCommand({ type: 'start', durationMs: selectBlockDurationMs(getState()) }));
+  };
 }

@@ -18,7 +18,7 @@ import { addTask, deleteTask, moveTask, renameTask } from '../../../src/store/ta
 import { FOCUS_OPTIONS } from '../../../src/types/profile';
 import { KANBAN_COLUMNS, QUADRANTS } from '../../../src/types/task';
 import { getVisibleQuests, openAtTime } from '../../support/quests';
-import { createSessionRecord } from '../../support/records';
+import { createSessionReport } from '../../support/sessions';
 
 const LANE_IDS = [...QUADRANTS, ...KANBAN_COLUMNS];
 const DAY_MINUTES = 24 * 60;
@@ -46,7 +46,7 @@ export function createUserActions(app, random) {
 
   function finishGuide() {
     const fields = { id: createId(), durationSeconds: pickItem([300, 600]) };
-    dispatch(recordSession(createSessionRecord(fields)));
+    dispatch(recordSession(createSessionReport(fields)));
   }
 
   function pressToastUndo() {
