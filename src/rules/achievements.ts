@@ -3,15 +3,16 @@ import type { Profile } from '../types/profile';
 import type { AchievementEarned } from '../types/progress';
 import type { Records } from '../types/records';
 import { getLevelProgress } from './levels';
+import { isQuestDone } from './questSets';
 
-export type AchievementMetrics = Record<AchievementMetric, number>;
+type AchievementMetrics = Record<AchievementMetric, number>;
 
 export function computeAchievementMetrics(
   profile: Pick<Profile, 'totalXp' | 'bestStreak'>,
   rows: Pick<Records, 'dailyQuests' | 'techniqueSessions' | 'articleStates'>,
 ): AchievementMetrics {
   return {
-    quests: rows.dailyQuests.filter(quest => quest.status === 'done').length,
+    quests: rows.dailyQuests.filter(isQuestDone).length,
     streak: profile.bestStreak,
     level: getLevelProgress(profile.totalXp).level,
     sessions: rows.techniqueSessions.filter(session => session.completed).length,

@@ -1,6 +1,8 @@
 import type { LocalDate } from '../types/fields';
 import type { DailyQuest, TechniqueSession } from '../types/progress';
 import type { Records } from '../types/records';
+import { isQuestDone } from './questSets';
+import { compareDescending } from './rows';
 
 export type ActivityRows = Pick<Records, 'dailyQuests' | 'techniqueSessions'>;
 
@@ -13,10 +15,6 @@ export interface ActivityDay {
 /** Sorts before every valid date. */
 const NO_LOWER_BOUND = '';
 
-function isDone(quest: DailyQuest): boolean {
-  return quest.status === 'done';
-}
-
 /** Groups the done quests and the sessions dated `firstDate` or later. Idle dates have no entry. */
 export function groupActivityByDate(rows: ActivityRows, firstDate: LocalDate) {
   const daysByDate = new Map<LocalDate, ActivityDay>();
@@ -26,7 +24,7 @@ export function groupActivityByDate(rows: ActivityRows, firstDate: LocalDate) {
     return day;
   }
   for (const quest of rows.dailyQuests) {
-    if (quest.date >= firstDate && isDone(quest)) {
+    if (quest.date >= firstDate && isQuestDone(quest)) {
       getOrCreateDay(quest.date).doneQuests.push(quest);
     }
   }
@@ -60,23 +58,28 @@ function findLowerBound<Row extends { date: LocalDate }>(
 
 /** Returns the latest `dayCount` days with activity, newest first. Older rows are not grouped. */
 export function listRecentActivity(rows: ActivityRows, dayCount: number): ActivityDay[] {
-  const questBound = findLowerBound(rows.dailyQuests, dayCount, isDone);
+  const questBound = findLowerBound(rows.dailyQuests, dayCount, isQuestDone);
   const sessionBound = findLowerBound(rows.techniqueSessions, dayCount);
   const firstDate = questBound > sessionBound ? questBound : sessionBound;
   return [...groupActivityByDate(rows, firstDate).values()]
-    .sort((first, second) => (first.date < second.date ? 1 : -1))
+    .sort((first, second) => compareDescending(first.date, second.date))
     .slice(0, dayCount);
 }
 
+export function sumAwardedXp({ dailyQuests, techniqueSessions }: ActivityRows): number {
+  const rows = [...dailyQuests.filter(isQuestDone), ...techniqueSessions];
+  return rows.reduce((sum, row) => sum + row.xpAwarded, 0);
+}
+
 export function sumDayXp({ doneQuests, sessions }: ActivityDay): number {
-  return [...doneQuests, ...sessions].reduce((sum, row) => sum + row.xpAwarded, 0);
+  return sumAwardedXp({ dailyQuests: doneQuests, techniqueSessions: sessions });
 }
 
 /** Returns the earliest date with a done quest, or null if no quest is done. */
 export function findFirstActiveDate(quests: DailyQuest[]): LocalDate | null {
   let firstDate: LocalDate | null = null;
   for (const quest of quests) {
-    if ((firstDate === null || quest.date < firstDate) && isDone(quest)) {
+    if ((firstDate === null || quest.date < firstDate) && isQuestDone(quest)) {
       firstDate = quest.date;
     }
   }

@@ -4,6 +4,7 @@ import { getISODay } from 'date-fns/getISODay';
 import type { LocalDate } from '../types/fields';
 import type { DailyQuest } from '../types/progress';
 import { parseLocalDate, toLocalDate } from './dates';
+import { isQuestDone } from './questSets';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -53,7 +54,7 @@ export function createMonthCalendar(quests: DailyQuest[], monthStart: LocalDate)
   const activeDays = new Set(
     quests
       .filter(quest => quest.date >= monthStart && quest.date < nextMonthStart)
-      .filter(quest => quest.status === 'done')
+      .filter(isQuestDone)
       .map(quest => getDayOfMonth(quest.date)),
   );
   const dayCount = getDaysInMonth(parseLocalDate(monthStart));

@@ -8,13 +8,18 @@ export function formatDayAndMonth(date: LocalDate, today: LocalDate): string {
   return format(parseLocalDate(date), isCurrentYear ? 'd MMMM' : 'd MMMM yyyy');
 }
 
-/** Formats `date` as "Today", "Yesterday" or "Tuesday, 8 December". */
-export function formatDayLabel(date: LocalDate, today: LocalDate): string {
+/** Returns "Today" or "Yesterday", or null for any other `date`. */
+export function getRelativeDayLabel(date: LocalDate, today: LocalDate): string | null {
   if (date === today) {
     return 'Today';
   }
-  if (date === shiftDate(today, -1)) {
-    return 'Yesterday';
-  }
-  return `${format(parseLocalDate(date), 'EEEE')}, ${formatDayAndMonth(date, today)}`;
+  return date === shiftDate(today, -1) ? 'Yesterday' : null;
+}
+
+/** Formats `date` as "Today", "Yesterday" or "Tuesday, 8 December". */
+export function formatDayLabel(date: LocalDate, today: LocalDate): string {
+  return (
+    getRelativeDayLabel(date, today) ??
+    `${format(parseLocalDate(date), 'EEEE')}, ${formatDayAndMonth(date, today)}`
+  );
 }

@@ -11,7 +11,7 @@ import { isBlank, parseWholeNumber, validateLength, validateWholeNumber } from '
 export const MAX_DIARY_TEXT_LENGTH = 2000;
 export const DEFAULT_INTENSITY = 50;
 
-export type DraftErrors = Partial<Record<DiaryFieldName, string>>;
+type DraftErrors = Partial<Record<DiaryFieldName, string>>;
 
 export function parseIntensity(text: string): number | null {
   return parseWholeNumber(text, MIN_INTENSITY, MAX_INTENSITY);

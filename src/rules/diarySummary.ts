@@ -5,7 +5,7 @@ import { formatCount } from './formatting';
 const MIN_RECURRING_TRAP_COUNT = 2;
 
 /** Rounded averages. Both are 0 if `entries` is empty. */
-export function averageIntensities(entries: DiaryEntry[]) {
+export function computeAverageIntensities(entries: DiaryEntry[]) {
   let totalBefore = 0;
   let totalAfter = 0;
   for (const entry of entries) {

@@ -6,7 +6,7 @@ const AUDIO_START_TIMEOUT_MS = 3000;
 /** The position freezes this long after the last progress event, as during a phone call. */
 const MAX_EXTRAPOLATION_MS = 500;
 
-export interface Timeline {
+interface Timeline {
   durationMs: number;
   isPanicHelp: boolean;
   audioStatus: AudioStatus;
@@ -40,19 +40,19 @@ export function canAdvance({ audioStatus, isPanicHelp, reportAgeMs }: Timeline):
 
 /** Applies `elapsedMs` of playing time. */
 export function advanceTimeline(timeline: Timeline, elapsedMs: number): Timeline {
-  const aged = { ...timeline, reportAgeMs: timeline.reportAgeMs + elapsedMs };
-  if (aged.audioStatus === 'started') {
-    const estimatedMs = aged.reportedMs + Math.min(aged.reportAgeMs, MAX_EXTRAPOLATION_MS);
-    return setPosition(aged, Math.max(aged.positionMs, estimatedMs));
+  const updated = { ...timeline, reportAgeMs: timeline.reportAgeMs + elapsedMs };
+  if (updated.audioStatus === 'started') {
+    const estimatedMs = updated.reportedMs + Math.min(updated.reportAgeMs, MAX_EXTRAPOLATION_MS);
+    return setPosition(updated, Math.max(updated.positionMs, estimatedMs));
   }
-  return canAdvance(aged) ? setPosition(aged, aged.positionMs + elapsedMs) : aged;
+  return canAdvance(updated) ? setPosition(updated, updated.positionMs + elapsedMs) : updated;
 }
 
 export function applyProgress(timeline: Timeline, trackMs: number): Timeline {
   const { isPanicHelp, positionMs, durationMs } = timeline;
   const reportedMs = isPanicHelp ? unwrapPosition(positionMs, trackMs, durationMs) : trackMs;
-  const moved = setPosition(timeline, reconcilePosition(positionMs, reportedMs));
-  return { ...moved, audioStatus: 'started', reportedMs, reportAgeMs: 0 };
+  const updated = setPosition(timeline, reconcilePosition(positionMs, reportedMs));
+  return { ...updated, audioStatus: 'started', reportedMs, reportAgeMs: 0 };
 }
 
 export function applySeekBack(timeline: Timeline): Timeline {

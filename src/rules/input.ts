@@ -26,6 +26,9 @@ export function validateLength(text: string, maxLength: number): string | undefi
  */
 export function parseWholeNumber(text: string, minimum: number, maximum: number): number | null {
   const digits = /^(\d+)\s*(%|mins?|minutes?)?$/i.exec(text.normalize('NFKC').trim())?.[1];
+  if (digits === undefined) {
+    return null;
+  }
   const value = Number(digits);
   return value >= minimum && value <= maximum ? value : null;
 }

@@ -2,7 +2,7 @@ import type { Category, CategoryCounts } from '../types/category';
 
 const XP_STEP = 100;
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   xpIntoLevel: number;
   /** XP from the start of `level` to the start of the next. */

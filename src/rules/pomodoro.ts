@@ -16,7 +16,7 @@ export type TimerCommand =
   /** Ends a block that is due. `previousRemainingMs` is the last known remaining time. */
   | { type: 'checkClock'; previousRemainingMs: number };
 
-/** From 0 to `timer.durationMs`, whatever the clock shows. */
+/** From 0 to `timer.durationMs`, for any `nowMs`. */
 export function getRemainingMs(timer: StartedTimer, nowMs: number): number {
   const remainingMs = timer.status === 'paused' ? timer.remainingMs : timer.endsAtMs - nowMs;
   return Math.min(Math.max(remainingMs, 0), timer.durationMs);

@@ -1,8 +1,7 @@
 import { DEFAULT_SETTINGS, type Profile, type Settings } from '../types/profile';
-import type { Records } from '../types/records';
+import { sumAwardedXp, type ActivityRows } from './activity';
+import { isQuestDone } from './questSets';
 import { computeStreak, EMPTY_STREAK } from './streak';
-
-export type History = Pick<Records, 'dailyQuests' | 'techniqueSessions'>;
 
 export function createProfile(id: string, now: Date, settings: Partial<Settings> = {}): Profile {
   return {
@@ -19,14 +18,9 @@ export function createProfile(id: string, now: Date, settings: Partial<Settings>
   };
 }
 
-export function sumAwardedXp({ dailyQuests, techniqueSessions }: History): number {
-  const doneQuests = dailyQuests.filter(quest => quest.status === 'done');
-  return [...doneQuests, ...techniqueSessions].reduce((sum, row) => sum + row.xpAwarded, 0);
-}
-
 /** Replaces a damaged Profile: default settings, with XP and streaks computed from the rows. */
-export function rebuildProfile(id: string, now: Date, history: History): Profile {
-  const doneQuests = history.dailyQuests.filter(quest => quest.status === 'done');
+export function rebuildProfile(id: string, now: Date, history: ActivityRows): Profile {
+  const doneQuests = history.dailyQuests.filter(isQuestDone);
   return {
     ...createProfile(id, now),
     ...computeStreak(doneQuests.map(quest => quest.date)),

@@ -1,10 +1,10 @@
 import { DEFAULT_SETTINGS, type Profile, type Settings } from '../types/profile';
 import type { DailyQuest } from '../types/progress';
+import { sumAwardedXp, type ActivityRows } from './activity';
 import { toLocalDate } from './dates';
 import { applyDeviceDate } from './dayTransition';
-import { sumAwardedXp, type History } from './profile';
 import { addActiveDate, removeActiveDate } from './questCompletion';
-import { hasDoneQuest } from './questSets';
+import { hasDoneQuest, isQuestDone } from './questSets';
 
 /** The three versions of a Profile that was in use while a stored key could not be read. */
 interface ProfileVersions {
@@ -34,9 +34,7 @@ function replayActiveDates(
     !hasDoneQuest(mergedQuests, lastActiveDate);
   let profile = wasUndone ? removeActiveDate(stored, lastActiveDate) : stored;
 
-  const activeDates = new Set(
-    storedQuests.filter(quest => quest.status === 'done').map(quest => quest.date),
-  );
+  const activeDates = new Set(storedQuests.filter(isQuestDone).map(quest => quest.date));
   for (const { date, completedAt } of mergedQuests) {
     if (completedAt !== null && !activeDates.has(date)) {
       const deviceDate = toLocalDate(new Date(completedAt));
@@ -53,8 +51,8 @@ function replayActiveDates(
  */
 export function mergeProfiles(
   { stored, base, current }: ProfileVersions,
-  storedHistory: History,
-  mergedHistory: History,
+  storedHistory: ActivityRows,
+  mergedHistory: ActivityRows,
 ): Profile {
   const gainedXp = sumAwardedXp(mergedHistory) - sumAwardedXp(storedHistory);
   const profile = {

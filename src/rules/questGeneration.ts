@@ -5,7 +5,7 @@ import type { Profile } from '../types/profile';
 import type { DailyQuest } from '../types/progress';
 import type { TemplatesById } from './questSets';
 import { createSeededRandom } from './random';
-import { chooseTemplate, summariseOffers } from './templateSelection';
+import { chooseTemplate, summarizeOffers } from './templateSelection';
 
 export interface GenerationContext {
   profile: Profile;
@@ -46,8 +46,13 @@ function chooseCategories(context: GenerationContext): Category[] {
   return categories.filter(category => category !== omittedCategory);
 }
 
-function createQuest(id: string, date: LocalDate, slot: number, template: QuestTemplate) {
-  const quest: DailyQuest = {
+function createQuest(
+  id: string,
+  date: LocalDate,
+  slot: number,
+  template: QuestTemplate,
+): DailyQuest {
+  return {
     id,
     date,
     templateId: template.id,
@@ -57,12 +62,11 @@ function createQuest(id: string, date: LocalDate, slot: number, template: QuestT
     note: null,
     xpAwarded: 0,
   };
-  return quest;
 }
 
 export function generateQuestSet(date: LocalDate, context: GenerationContext): DailyQuest[] {
   const { profile, quests, templates, createId } = context;
-  const history = summariseOffers(quests, date);
+  const history = summarizeOffers(quests, date);
   const random = createSeededRandom(`${date}:${profile.id}`);
   return chooseCategories(context).map((category, slot) =>
     createQuest(createId(), date, slot, chooseTemplate({ category, templates, history, random })),
@@ -94,7 +98,7 @@ export function applySwap(quest: DailyQuest, context: GenerationContext): SwapRe
     category: template.category,
     excludedSubtopic: template.subtopic,
     templates,
-    history: summariseOffers(quests, quest.date),
+    history: summarizeOffers(quests, quest.date),
     random: createSeededRandom(`${quest.date}:${profile.id}:swap`),
   });
   return {

@@ -12,8 +12,12 @@ export function listVisibleQuests(quests: DailyQuest[], date: LocalDate): DailyQ
     .sort((first, second) => first.slot - second.slot);
 }
 
+export function isQuestDone(quest: DailyQuest): boolean {
+  return quest.status === 'done';
+}
+
 export function hasDoneQuest(quests: DailyQuest[], date: LocalDate): boolean {
-  return quests.some(quest => quest.date === date && quest.status === 'done');
+  return quests.some(quest => quest.date === date && isQuestDone(quest));
 }
 
 export interface DoneQuestCounts {
@@ -22,7 +26,7 @@ export interface DoneQuestCounts {
 }
 
 export function countDoneQuests(quests: DailyQuest[], templates: TemplatesById): DoneQuestCounts {
-  const doneQuests = quests.filter(quest => quest.status === 'done');
+  const doneQuests = quests.filter(isQuestDone);
   const byCategory = { physical: 0, mental: 0, emotional: 0, spiritual: 0 };
   for (const quest of doneQuests) {
     const template = templates.get(quest.templateId);

@@ -6,36 +6,36 @@ function getSlotKey(quest: DailyQuest): string {
   return `${quest.date}:${quest.slot}`;
 }
 
-function isUntouched(quest: DailyQuest): boolean {
+function isUnmodified(quest: DailyQuest): boolean {
   return quest.status === 'pending' && quest.note === null;
 }
 
 /**
  * A set generated while the stored quests were unreadable can duplicate a stored set. Rows that
  * are done, swapped or have a note are all kept. A slot with no done or annotated row keeps one
- * untouched row: the replacement of its last swap, or else the first.
+ * unmodified row: the replacement of its last swap, or else the first.
  */
 export function removeDuplicateSlots(quests: DailyQuest[]): DailyQuest[] {
-  const untouchedBySlot = new Map<string, DailyQuest>();
+  const unmodifiedBySlot = new Map<string, DailyQuest>();
   const slotsAwaitingReplacement = new Set<string>();
   for (const quest of quests) {
     const slotKey = getSlotKey(quest);
     if (quest.status === 'swapped') {
       slotsAwaitingReplacement.add(slotKey);
-    } else if (isUntouched(quest)) {
-      if (slotsAwaitingReplacement.has(slotKey) || !untouchedBySlot.has(slotKey)) {
-        untouchedBySlot.set(slotKey, quest);
+    } else if (isUnmodified(quest)) {
+      if (slotsAwaitingReplacement.has(slotKey) || !unmodifiedBySlot.has(slotKey)) {
+        unmodifiedBySlot.set(slotKey, quest);
       }
       slotsAwaitingReplacement.delete(slotKey);
     }
   }
   for (const quest of quests) {
-    if (quest.status !== 'swapped' && !isUntouched(quest)) {
-      untouchedBySlot.delete(getSlotKey(quest));
+    if (quest.status !== 'swapped' && !isUnmodified(quest)) {
+      unmodifiedBySlot.delete(getSlotKey(quest));
     }
   }
-  const keptRows = new Set(untouchedBySlot.values());
-  return quests.filter(quest => !isUntouched(quest) || keptRows.has(quest));
+  const keptRows = new Set(unmodifiedBySlot.values());
+  return quests.filter(quest => !isUnmodified(quest) || keptRows.has(quest));
 }
 
 /** An article that was unlocked or read again in memory keeps its stored times. */

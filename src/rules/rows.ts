@@ -12,6 +12,14 @@ export function getAchievementId(row: { achievementId: string }): string {
   return row.achievementId;
 }
 
+/** Compares code units, which puts later dates and timestamps first. */
+export function compareDescending(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first > second ? -1 : 1;
+}
+
 /** Replaces each row whose id is in `changedRows` at its index, and appends the other changes. */
 export function upsertRows<Row>(rows: Row[], changedRows: Row[], getRowId: GetRowId<Row>): Row[] {
   if (changedRows.length === 0) {

@@ -6,6 +6,7 @@ import {
   type TaskItem,
 } from '../types/task';
 import { isBlank, validateLength } from './input';
+import { compareDescending } from './rows';
 
 export const MAX_TITLE_LENGTH = 120;
 
@@ -44,10 +45,6 @@ function getRank(task: TaskItem): number {
   return task.rank ?? 0;
 }
 
-function compareDescending(first: string, second: string): number {
-  return Number(first < second) - Number(first > second);
-}
-
 /** The order is independent of the order of `tasks`, so a restored task returns to its index. */
 export function listLaneTasks(tasks: TaskItem[], laneId: LaneId): TaskItem[] {
   return tasks
@@ -61,7 +58,7 @@ export function listLaneTasks(tasks: TaskItem[], laneId: LaneId): TaskItem[] {
 }
 
 /** Returns `task` positioned in the lane `laneId`, above all of `tasks`. */
-export function placeTask(
+export function assignLane(
   task: Pick<TaskItem, 'id' | 'title' | 'done' | 'createdAt'>,
   laneId: LaneId,
   tasks: TaskItem[],

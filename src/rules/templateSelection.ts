@@ -13,13 +13,13 @@ const EASE_IN_MAX_MINUTES = 5;
 const NEVER_OFFERED = -1;
 
 /** What selection needs to know about earlier quests. Recency is the index of a quest's row. */
-export interface OfferHistory {
+interface OfferHistory {
   lastOffers: Map<string, { rowIndex: number; wasSwapped: boolean }>;
   recentTemplateIds: Set<string>;
   prefersShortQuests: boolean;
 }
 
-export function summariseOffers(quests: DailyQuest[], date: LocalDate): OfferHistory {
+export function summarizeOffers(quests: DailyQuest[], date: LocalDate): OfferHistory {
   const windowStart = shiftDate(date, -REPEAT_WINDOW_DAYS);
   const absenceStart = shiftDate(date, -EASE_IN_ABSENCE_DAYS);
   const recentQuests = quests.filter(quest => quest.date >= windowStart && quest.date <= date);
@@ -89,7 +89,9 @@ interface SelectionOptions {
 
 export function chooseTemplate(options: SelectionOptions): QuestTemplate {
   const { category, templates, history, random, excludedSubtopic } = options;
-  const categoryTemplates = [...templates.values()].filter(item => item.category === category);
+  const categoryTemplates = [...templates.values()].filter(
+    template => template.category === category,
+  );
 
   let candidates = categoryTemplates;
   candidates = preferMatching(candidates, ({ id }) => !history.recentTemplateIds.has(id));

@@ -21,8 +21,8 @@ export const taskDraftSchema = z.object({ id: z.string(), title: z.string() });
 
 export type TaskItem = z.infer<typeof taskItemSchema>;
 export type TaskDraft = z.infer<typeof taskDraftSchema>;
-export type Quadrant = (typeof QUADRANTS)[number];
-export type KanbanColumn = (typeof KANBAN_COLUMNS)[number];
+type Quadrant = (typeof QUADRANTS)[number];
+type KanbanColumn = (typeof KANBAN_COLUMNS)[number];
 export type BoardName = TaskItem['board'];
 
 /** A lane is one list of a board: a quadrant of the matrix or a Kanban column. */

@@ -2,29 +2,32 @@ import { computeBoardLayout, findLaneIndex, getEdgeDirection } from '../../src/r
 
 const VIEWPORT = { width: 390, height: 600 };
 
-function layOutMatrix({ width = VIEWPORT.width, fontScale = 1 } = {}) {
+function computeMatrixLayout({ width = VIEWPORT.width, fontScale = 1 } = {}) {
   return computeBoardLayout({ preferredArrangement: 'grid', laneCount: 4, width, fontScale });
 }
 
-function layOutKanban({ width = VIEWPORT.width, fontScale = 1 } = {}) {
+function computeKanbanLayout({ width = VIEWPORT.width, fontScale = 1 } = {}) {
   return computeBoardLayout({ preferredArrangement: 'row', laneCount: 3, width, fontScale });
 }
 
 describe('layout', () => {
   test('the matrix is a two-by-two grid on a small phone', () => {
-    expect(layOutMatrix({ width: 320 })).toMatchObject({ rowCount: 2, columnCount: 2 });
+    expect(computeMatrixLayout({ width: 320 })).toMatchObject({ rowCount: 2, columnCount: 2 });
   });
 
   test('the matrix gives each quadrant a page when text is large', () => {
-    expect(layOutMatrix({ fontScale: 2 }).pageOffsets).toHaveLength(4);
+    expect(computeMatrixLayout({ fontScale: 2 }).pageOffsets).toHaveLength(4);
   });
 
   test('a tablet shows all Kanban columns at once', () => {
-    expect(layOutKanban({ width: 820 }).pageOffsets).toEqual([]);
+    expect(computeKanbanLayout({ width: 820 }).pageOffsets).toEqual([]);
   });
 
   test.each([0, 1, 2, 3])('page %i shows the whole of its lane', laneIndex => {
-    const { padding, gap, laneWidth, pageOffsets } = layOutMatrix({ width: 320, fontScale: 2 });
+    const { padding, gap, laneWidth, pageOffsets } = computeMatrixLayout({
+      width: 320,
+      fontScale: 2,
+    });
     const left = padding + laneIndex * (laneWidth + gap) - pageOffsets[laneIndex];
 
     expect(left).toBeGreaterThanOrEqual(padding);
@@ -39,11 +42,11 @@ describe('drop target', () => {
     [{ x: 194, y: 301 }, 2],
     [{ x: 390, y: 599 }, 3],
   ])('%o is over quadrant index %i', (point, expectedIndex) => {
-    expect(findLaneIndex(layOutMatrix(), VIEWPORT, 0, point)).toBe(expectedIndex);
+    expect(findLaneIndex(computeMatrixLayout(), VIEWPORT, 0, point)).toBe(expectedIndex);
   });
 
   test('the column under a still pointer follows the scroll offset', () => {
-    const layout = layOutKanban();
+    const layout = computeKanbanLayout();
     const laneIndices = layout.pageOffsets.map(offset =>
       findLaneIndex(layout, VIEWPORT, offset, { x: 195, y: 100 }),
     );
@@ -52,7 +55,7 @@ describe('drop target', () => {
   });
 
   test('a point above the board has no target', () => {
-    expect(findLaneIndex(layOutKanban(), VIEWPORT, 0, { x: 195, y: -1 })).toBeNull();
+    expect(findLaneIndex(computeKanbanLayout(), VIEWPORT, 0, { x: 195, y: -1 })).toBeNull();
   });
 });
 

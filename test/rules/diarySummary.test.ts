@@ -1,6 +1,6 @@
 import { THINKING_TRAPS } from '../../src/content/thinkingTraps';
 import {
-  averageIntensities,
+  computeAverageIntensities,
   describeIntensityChange,
   findRecurringTrap,
 } from '../../src/rules/diarySummary';
@@ -17,7 +17,7 @@ test('intensities are averaged to whole numbers', () => {
     createDiaryRecord({ intensityBefore: 65, intensityAfter: 30 }),
   ];
 
-  expect(averageIntensities(entries)).toEqual({ before: 73, after: 35 });
+  expect(computeAverageIntensities(entries)).toEqual({ before: 73, after: 35 });
 });
 
 test('a fall in intensity is given in points', () => {

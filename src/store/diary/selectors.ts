@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { THINKING_TRAPS } from '../../content/thinkingTraps';
 import { convertToDraft, createEmptyDraft } from '../../rules/diaryDrafts';
-import { averageIntensities, findRecurringTrap } from '../../rules/diarySummary';
+import { computeAverageIntensities, findRecurringTrap } from '../../rules/diarySummary';
+import { compareDescending } from '../../rules/rows';
 import type { DiaryDraft, DiaryEntry } from '../../types/diary';
 import type { RootState } from '../types';
 
@@ -9,15 +10,8 @@ function selectEntries(state: RootState): DiaryEntry[] {
   return state.diaryEntries;
 }
 
-function compareNewestFirst(first: DiaryEntry, second: DiaryEntry): number {
-  if (first.createdAt === second.createdAt) {
-    return 0;
-  }
-  return first.createdAt > second.createdAt ? -1 : 1;
-}
-
 export const selectEntriesNewestFirst = createSelector([selectEntries], entries =>
-  [...entries].sort(compareNewestFirst),
+  [...entries].sort((first, second) => compareDescending(first.createdAt, second.createdAt)),
 );
 
 export const selectEntryById = createSelector(
@@ -26,7 +20,7 @@ export const selectEntryById = createSelector(
 );
 
 export const selectDiarySummary = createSelector([selectEntries], entries => ({
-  ...averageIntensities(entries),
+  ...computeAverageIntensities(entries),
   entryCount: entries.length,
   recurringTrap: findRecurringTrap(entries, THINKING_TRAPS),
 }));

@@ -1,7 +1,7 @@
 import { createAction, createReducer, isAnyOf } from '@reduxjs/toolkit';
 import { getId } from '../../rules/rows';
 import type { DiaryDraft, DiaryEntry } from '../../types/diary';
-import { removeStateRows, upsertDraftRows } from '../upsertDraftRows';
+import { removeStateRows, upsertStateRows } from '../stateRows';
 
 export const entrySaved = createAction<DiaryEntry>('diary/entrySaved');
 export const entryDeleted = createAction<{ id: string }>('diary/entryDeleted');
@@ -10,13 +10,13 @@ export const draftDiscarded = createAction<{ id: string }>('diary/draftDiscarded
 
 export const diaryEntriesReducer = createReducer<DiaryEntry[]>([], builder => {
   builder
-    .addCase(entrySaved, (entries, { payload }) => upsertDraftRows(entries, [payload], getId))
+    .addCase(entrySaved, (entries, { payload }) => upsertStateRows(entries, [payload], getId))
     .addCase(entryDeleted, (entries, { payload }) => removeStateRows(entries, [payload.id]));
 });
 
 export const diaryDraftsReducer = createReducer<DiaryDraft[]>([], builder => {
   builder
-    .addCase(draftChanged, (drafts, { payload }) => upsertDraftRows(drafts, [payload], getId))
+    .addCase(draftChanged, (drafts, { payload }) => upsertStateRows(drafts, [payload], getId))
     .addMatcher(isAnyOf(entrySaved, entryDeleted, draftDiscarded), (drafts, { payload }) =>
       removeStateRows(drafts, [payload.id]),
     );

@@ -52,7 +52,7 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     }
   }
 
-  async function load(store: RecordStore): Promise<void> {
+  async function loadGroups(store: RecordStore): Promise<void> {
     const records = { ...EMPTY_RECORDS };
     await Promise.all(
       RECORD_GROUPS.map(async group => {
@@ -97,7 +97,7 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     return saveGroup(group, newSnapshot, store);
   }
 
-  async function save(store: RecordStore): Promise<StorageFailure | null> {
+  async function saveGroups(store: RecordStore): Promise<StorageFailure | null> {
     let failure: StorageFailure | null = null;
     for (const [group, snapshot] of [...snapshots]) {
       failure = (await saveGroup(group, snapshot, store)) ?? failure;
@@ -105,18 +105,18 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     return failure;
   }
 
-  async function clear(store: RecordStore): Promise<void> {
+  async function clearStorage(store: RecordStore): Promise<void> {
     // The Profile is removed last, so that an interrupted reset does not look finished.
     const profileKey = `${KEY_PREFIX}profile`;
     await removeKeys(storage, key => key.startsWith(KEY_PREFIX) && key !== profileKey);
     await removeKeys(storage, key => key === profileKey);
     store.clearRecords();
-    await load(store);
+    await loadGroups(store);
   }
 
   return {
-    load: store => enqueueTask(() => load(store)),
-    save: store => enqueueTask(() => save(store)),
-    clear: store => enqueueTask(() => clear(store)),
+    load: store => enqueueTask(() => loadGroups(store)),
+    save: store => enqueueTask(() => saveGroups(store)),
+    clear: store => enqueueTask(() => clearStorage(store)),
   };
 }

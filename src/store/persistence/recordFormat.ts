@@ -42,7 +42,7 @@ export function createCollectionFormat<Row>(
     removedIds: z.array(z.string()),
   });
 
-  function parse(data: unknown) {
+  function parseRows(data: unknown) {
     if (!Array.isArray(data)) {
       return null;
     }
@@ -77,7 +77,7 @@ export function createCollectionFormat<Row>(
   }
 
   return {
-    parse,
+    parse: parseRows,
     createPatch,
     applyPatch: (rows, patch) => applyRowPatch(rows, patchSchema.parse(patch)),
     merge: (stored, base, current) =>

@@ -11,7 +11,7 @@ function readClocks(): ClockReading {
 export function createStopwatch(): () => number {
   let reading = readClocks();
 
-  return function measureLapMs() {
+  return function measureElapsedMs() {
     const previousReading = reading;
     reading = readClocks();
     return getElapsedMs(previousReading, reading);

@@ -41,7 +41,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
   const { services, getVolume, onChange, onSessionCompleted } = context;
   const { sessionId: id, techniqueId, minutes, startedAt, isPanicHelp, audioStatus } = playback;
   const { technique, durationSeconds, audioFile } = getGuide(techniqueId, minutes);
-  const measureLapMs = createStopwatch();
+  const measureElapsedMs = createStopwatch();
   let timeline = createTimeline({ durationMs: durationSeconds * 1000, isPanicHelp, audioStatus });
   let isPlaying = false;
   let isCompleted = false;
@@ -50,7 +50,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
   let recording: Recording | undefined;
 
   function applyElapsedTime(): void {
-    const elapsedMs = measureLapMs();
+    const elapsedMs = measureElapsedMs();
     if (isPlaying) {
       timeline = advanceTimeline(timeline, elapsedMs);
       // The start of the interval: after suspended timers its end can be on a later date.

@@ -14,7 +14,7 @@ export interface QuestWithTemplate {
 }
 
 /** Omits quests whose template is not in the catalogue. */
-export function joinTemplates(quests: DailyQuest[]): QuestWithTemplate[] {
+function joinTemplates(quests: DailyQuest[]): QuestWithTemplate[] {
   return quests.flatMap(quest => {
     const template = QUEST_TEMPLATES_BY_ID.get(quest.templateId);
     return template ? [{ quest, template }] : [];

@@ -2,17 +2,17 @@ import { createAction, createReducer, isAnyOf } from '@reduxjs/toolkit';
 import { getId } from '../../rules/rows';
 import type { DailyQuest } from '../../types/progress';
 import { dayChanged, questCompleted, questSwapped, questUndone } from '../events';
-import { upsertDraftRows } from '../upsertDraftRows';
+import { upsertStateRows } from '../stateRows';
 
 export const questNoteSaved = createAction<{ quest: DailyQuest }>('quest/noteSaved');
 
 export const dailyQuestsReducer = createReducer<DailyQuest[]>([], builder => {
   builder
-    .addCase(dayChanged, (quests, { payload }) => upsertDraftRows(quests, payload.newQuests, getId))
+    .addCase(dayChanged, (quests, { payload }) => upsertStateRows(quests, payload.newQuests, getId))
     .addCase(questSwapped, (quests, { payload }) =>
-      upsertDraftRows(quests, [payload.swappedQuest, payload.replacementQuest], getId),
+      upsertStateRows(quests, [payload.swappedQuest, payload.replacementQuest], getId),
     )
     .addMatcher(isAnyOf(questCompleted, questUndone, questNoteSaved), (quests, { payload }) =>
-      upsertDraftRows(quests, [payload.quest], getId),
+      upsertStateRows(quests, [payload.quest], getId),
     );
 });

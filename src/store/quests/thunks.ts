@@ -45,7 +45,7 @@ export function refreshDay(): AppThunk {
   };
 }
 
-export type CompletionStatus = 'completed' | 'notPending' | 'noteTooLong' | 'expired';
+type CompletionStatus = 'completed' | 'notPending' | 'noteTooLong' | 'expired';
 
 export function completeQuest(questId: string, note: string): AppThunk<CompletionStatus> {
   return (dispatch, getState) => {

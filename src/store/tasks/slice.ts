@@ -2,7 +2,7 @@ import { createAction, createReducer, isAnyOf } from '@reduxjs/toolkit';
 import { getId } from '../../rules/rows';
 import { getNewTaskDraftId } from '../../rules/tasks';
 import type { TaskDraft, TaskItem } from '../../types/task';
-import { removeStateRows, upsertDraftRows } from '../upsertDraftRows';
+import { removeStateRows, upsertStateRows } from '../stateRows';
 
 export const taskAdded = createAction<{ task: TaskItem }>('tasks/added');
 export const taskRenamed = createAction<{ task: TaskItem }>('tasks/renamed');
@@ -17,15 +17,15 @@ export const taskDraftDiscarded = createAction<{ id: string }>('tasks/draftDisca
 export const taskItemsReducer = createReducer<TaskItem[]>([], builder => {
   builder
     .addCase(tasksDeleted, (tasks, { payload }) => removeStateRows(tasks, payload.taskIds))
-    .addCase(tasksRestored, (tasks, { payload }) => upsertDraftRows(tasks, payload.tasks, getId))
+    .addCase(tasksRestored, (tasks, { payload }) => upsertStateRows(tasks, payload.tasks, getId))
     .addMatcher(isAnyOf(taskAdded, taskRenamed, taskChanged), (tasks, { payload }) =>
-      upsertDraftRows(tasks, [payload.task], getId),
+      upsertStateRows(tasks, [payload.task], getId),
     );
 });
 
 export const taskDraftsReducer = createReducer<TaskDraft[]>([], builder => {
   builder
-    .addCase(taskDraftChanged, (drafts, { payload }) => upsertDraftRows(drafts, [payload], getId))
+    .addCase(taskDraftChanged, (drafts, { payload }) => upsertStateRows(drafts, [payload], getId))
     .addCase(taskDraftDiscarded, (drafts, { payload }) => removeStateRows(drafts, [payload.id]))
     .addCase(taskAdded, (drafts, { payload }) =>
       removeStateRows(drafts, [getNewTaskDraftId(payload.task.board)]),
@@ -33,6 +33,6 @@ export const taskDraftsReducer = createReducer<TaskDraft[]>([], builder => {
     .addCase(taskRenamed, (drafts, { payload }) => removeStateRows(drafts, [payload.task.id]))
     .addCase(tasksDeleted, (drafts, { payload }) => removeStateRows(drafts, payload.taskIds))
     .addCase(tasksRestored, (drafts, { payload }) =>
-      upsertDraftRows(drafts, payload.drafts, getId),
+      upsertStateRows(drafts, payload.drafts, getId),
     );
 });

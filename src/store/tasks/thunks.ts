@@ -1,7 +1,7 @@
 import { formatCount } from '../../rules/formatting';
 import { isBlank } from '../../rules/input';
 import { getId } from '../../rules/rows';
-import { normalizeTitle, placeTask, TASK_NOUNS, validateTitle } from '../../rules/tasks';
+import { normalizeTitle, assignLane, TASK_NOUNS, validateTitle } from '../../rules/tasks';
 import type { BoardName, LaneId, TaskDraft, TaskItem } from '../../types/task';
 import { toastShown } from '../feedback/slice';
 import { triggerHaptic } from '../feedback/thunks';
@@ -34,7 +34,7 @@ export function addTask(taskId: string, text: string, laneId: LaneId): AppThunk 
     }
     const createdAt = new Date().toISOString();
     const fields = { id: taskId, title: normalizeTitle(text), done: false, createdAt };
-    dispatch(taskAdded({ task: placeTask(fields, laneId, selectTasks(getState())) }));
+    dispatch(taskAdded({ task: assignLane(fields, laneId, selectTasks(getState())) }));
   };
 }
 
@@ -58,7 +58,7 @@ export function moveTask(taskId: string, laneId: LaneId): AppThunk {
   return (dispatch, getState) => {
     const task = selectTaskById(getState(), taskId);
     if (task) {
-      const movedTask = placeTask(task, laneId, selectTasks(getState()));
+      const movedTask = assignLane(task, laneId, selectTasks(getState()));
       dispatch(taskChanged({ task: movedTask }));
       dispatch(triggerHaptic(movedTask.done && !task.done ? 'success' : 'tap'));
     }

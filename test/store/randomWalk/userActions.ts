@@ -27,7 +27,7 @@ const CLOCK_STEP_MINUTES = [
   ...[1, 1, 1, 1, 1, 1, 4, -3, 20, -20].map(dayCount => dayCount * DAY_MINUTES),
 ];
 
-/** Returns the things that a user can do to `app`, each choosing its arguments with `random`. */
+/** Returns the user actions available in `app`, each choosing its arguments with `random`. */
 export function createUserActions(app, random) {
   const { dispatch, getState } = app.store;
   const pickItem = items => pickRandomItem(items, random);

@@ -8,7 +8,7 @@ function getOriginalRows<Row>(state: Row[]): Row[] {
   return original<Row[]>(state as Draft<Row[]>);
 }
 
-export function upsertDraftRows<Row>(state: Row[], changedRows: Row[], getRowId: GetRowId<Row>) {
+export function upsertStateRows<Row>(state: Row[], changedRows: Row[], getRowId: GetRowId<Row>) {
   return freeze(upsertRows(getOriginalRows(state), changedRows, getRowId));
 }
 
