@@ -8,12 +8,13 @@ import { selectActivePlayback } from '../store/playback/selectors';
 import { guideStopped, type Playback } from '../store/playback/slice';
 import { togglePlayback } from '../store/playback/thunks';
 import { SCREEN_PADDING } from '../theme/spacing';
+import { MAX_FIXED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './common/AppText';
 import { Icon } from './common/Icon';
 import { IconButton } from './common/IconButton';
 import { Touchable } from './common/Touchable';
 import { Caption } from './guide/Caption';
-import { AUDIO_FAILURE_MESSAGE, MAX_FIXED_FONT_SCALE } from './guide/constants';
+import { AUDIO_FAILURE_MESSAGE } from './guide/constants';
 
 const TEXT_PROPS = { variant: 'small', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
 

@@ -8,6 +8,7 @@ import { getTreeStage } from '../rules/levels';
 import { celebrationEnded } from '../store/feedback/slice';
 import { selectDoneQuestCounts } from '../store/quests/selectors';
 import { radii } from '../theme/spacing';
+import { MAX_FIXED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './common/AppText';
 import { GradientFill } from './common/GradientFill';
 import { useTheme } from '../contexts/ThemeContext';
@@ -35,10 +36,16 @@ function CelebrationCard({ level }: { level: number }) {
       <Animated.View entering={ZoomIn} style={styles.card}>
         <GradientFill colors={gradients.signature} />
         <TreeDisc size={150} level={level} questCounts={byCategory} />
-        <AppText variant="figure" color="onGradient" align="center" style={styles.title}>
+        <AppText
+          variant="figure"
+          color="onGradient"
+          align="center"
+          style={styles.title}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText color="onGradient" align="center">
+        <AppText color="onGradient" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {message}
         </AppText>
       </Animated.View>

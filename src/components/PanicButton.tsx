@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTheme } from '../contexts/ThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { MAX_FIXED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './common/AppText';
 import { GradientFill } from './common/GradientFill';
 import { Icon } from './common/Icon';
@@ -20,7 +21,7 @@ export function PanicButton() {
     >
       <GradientFill colors={gradients.panic} />
       <Icon name="lifebuoy" color="onPanic" />
-      <AppText weight="bold" color="onPanic">
+      <AppText weight="bold" color="onPanic" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         Panic help
       </AppText>
     </Touchable>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
+import { useIsTextLarge } from '../components/common/useIsTextLarge';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { contentColumn } from '../theme/spacing';
 import type { TabParamList } from '../types/navigation';
@@ -18,6 +19,7 @@ const MIN_BOTTOM_PADDING = 12;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }]}>
       <View role="tablist" style={styles.tabs}>
@@ -33,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-selected={isFocused}
               accessibilityLabel={name}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, !isTextLarge && styles.equalWidth]}
             >
               <Icon name={isFocused ? icon : `${icon}-outline`} size={26} color={color} />
               <AppText variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.2}>
@@ -50,5 +52,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: { backgroundColor: colors.tabBar, boxShadow: shadows.tabBar },
   tabs: { ...contentColumn, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 60, alignItems: 'center', gap: 3, paddingTop: 9 },
+  tab: { flexGrow: 1, minHeight: 54, alignItems: 'center', gap: 3, paddingTop: 9 },
+  equalWidth: { flexBasis: 0 },
 }));

@@ -9,6 +9,9 @@ export const fonts = {
   extraBold: 'PretendardStd-ExtraBold',
 };
 
+/** Text in a header, a footer or an overlay does not scroll, so it must leave room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
 export const textStyles = {
   display: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   largeTitle: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 33, letterSpacing: -0.5 },

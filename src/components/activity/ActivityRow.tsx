@@ -4,10 +4,12 @@ import { toTimeOfDay } from '../../rules/dates';
 import { radii } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
+import { useIsTextLarge } from '../common/useIsTextLarge';
 import type { ActivityEntry } from './activityEntries';
 
 export function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { time, title, description, icon, series, xp, note } = entry;
   return (
     <View accessible testID="history-entry">
@@ -24,7 +26,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
         )}
       </ListRow>
       {note !== null && (
-        <View style={styles.note}>
+        <View style={[styles.note, !isTextLarge && styles.indented]}>
           <AppText variant="label" weight="regular">
             {note}
           </AppText>
@@ -36,7 +38,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   note: {
-    marginLeft: 64,
+    marginLeft: 14,
     marginRight: 14,
     marginBottom: 12,
     paddingHorizontal: 12,
@@ -44,4 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.block,
     backgroundColor: colors.sunken,
   },
+  indented: { marginLeft: 64 },
 }));

@@ -39,7 +39,7 @@ function createQuestEntry(quest: DailyQuest): ActivityEntry {
 function createSessionEntry(session: TechniqueSession): ActivityEntry {
   const technique = TECHNIQUES_BY_ID.get(session.techniqueId);
   const seconds = session.secondsListened;
-  const duration = seconds < 60 ? `${seconds} sec` : `${Math.round(seconds / 60)} min`;
+  const duration = seconds < 60 ? 'Short' : `${Math.round(seconds / 60)} min`;
   return {
     id: `session-${session.id}`,
     time: parseISO(session.startedAt),

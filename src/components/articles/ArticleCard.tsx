@@ -8,11 +8,13 @@ import { AppText } from '../common/AppText';
 import { TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { useIsTextLarge } from '../common/useIsTextLarge';
 import { NewBadge } from './NewBadge';
 
 /** A card that opens an unlocked article. */
 export const ArticleCard = memo(({ article, status, isNew }: ArticleEntry) => {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { id, title, summary, topic, readMinutes } = article;
   const { label, icon, tone } = TOPIC_DETAILS[topic];
   const readingTime = formatCount(readMinutes, 'minute');
@@ -24,7 +26,7 @@ export const ArticleCard = memo(({ article, status, isNew }: ArticleEntry) => {
       onPress={() => navigation.navigate('Article', { articleId: id })}
       style={styles.card}
     >
-      <IconTile icon={icon} tone={tone} size={38} />
+      {!isTextLarge && <IconTile icon={icon} tone={tone} size={38} />}
       <View style={styles.texts}>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="small" color="secondaryText">

@@ -9,10 +9,12 @@ import { radii } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { ProgressBar } from '../common/ProgressBar';
+import { useIsTextLarge } from '../common/useIsTextLarge';
 
 /** Shows the requirement of a locked article and the progress towards it. */
 export const LockedArticleCard = memo((entry: ArticleEntry) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { id, title, topic, unlockRule } = entry.article;
   const { fill } = useTheme().tones[TOPIC_DETAILS[topic].tone];
   const requirementText = `Opens at ${formatRequirement(unlockRule)}`;
@@ -25,7 +27,7 @@ export const LockedArticleCard = memo((entry: ArticleEntry) => {
       aria-label={`${title}, locked. ${requirementText}, ${progressText} done`}
       style={styles.card}
     >
-      <IconTile icon="lock-outline" tone="neutral" size={38} />
+      {!isTextLarge && <IconTile icon="lock-outline" tone="neutral" size={38} />}
       <View style={styles.texts}>
         <AppText variant="rowTitle" color="secondaryText">
           {title}

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   lane: { borderRadius: radii.card, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: CARD_INSET },
   buttonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  description: { paddingHorizontal: 4, paddingBottom: 8 },
+  description: { paddingHorizontal: 6, paddingBottom: 10 },
 });

@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingHorizontal: 10,
+    marginTop: 2,
+    paddingHorizontal: 14,
   },
   titles: {
     flexGrow: 1,

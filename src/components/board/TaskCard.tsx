@@ -7,10 +7,11 @@ import type { TaskItem } from '../../types/task';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { useIsTextLarge } from '../common/useIsTextLarge';
 import { TaskCheckbox } from './TaskCheckbox';
 
 /** Horizontal distance between a card and the edge of its lane. */
-export const CARD_INSET = 6;
+export const CARD_INSET = 8;
 
 export interface TaskCardProps {
   task: TaskItem;
@@ -22,7 +23,7 @@ export interface TaskCardProps {
 export function TaskCard({ task, arrangement, onOpen }: TaskCardProps) {
   const styles = useStyles();
   const hasCheckbox = task.board === 'matrix';
-  const isCompact = arrangement === 'grid';
+  const isCompact = useIsTextLarge() || arrangement === 'grid';
   const isDone = isTaskDone(task);
   return (
     <View style={styles.card}>
@@ -57,7 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  besideCheckbox: { paddingVertical: 8, paddingRight: 6 },
+  besideCheckbox: { paddingVertical: 10, paddingRight: 8 },
   fullWidth: { padding: 14 },
   title: { flex: 1, minWidth: 0 },
   struckThrough: { textDecorationLine: 'line-through' },

@@ -2,13 +2,11 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, SCREEN_PADDING } from '../../theme/spacing';
+import { MAX_FIXED_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
-
-/** A banner does not scroll, so its text must leave room for the screen below it. */
-const MAX_FONT_SCALE = 1.3;
 
 interface BannerProps {
   message: string;
@@ -18,7 +16,7 @@ interface BannerProps {
 
 export function Banner({ message, action, onDismiss }: BannerProps) {
   const styles = useStyles();
-  const textProps = { tone: 'warning', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  const textProps = { tone: 'warning', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
   useAnnouncement(message);
 
   return (
@@ -50,6 +48,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: 8,
+    marginBottom: 4,
     marginHorizontal: SCREEN_PADDING,
     paddingLeft: 12,
     borderRadius: radii.block,

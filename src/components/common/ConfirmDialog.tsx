@@ -4,15 +4,18 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppDispatch } from '../../hooks/store';
 import { triggerHaptic } from '../../store/feedback/thunks';
 import { radii } from '../../theme/spacing';
+import type { IconName } from '../../types/content';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { HostedModal } from './HostedModal';
 import { IconTile } from './IconTile';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmLabel: string;
+  icon?: IconName;
   isVisible: boolean;
   onConfirm(): void;
   onClose(): void;
@@ -22,6 +25,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, isVisible, onConfirm, onClose, children } = props;
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const dispatch = useAppDispatch();
 
   useEffect(() => {
@@ -37,10 +41,20 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       isVisible={isVisible}
       onClose={onClose}
     >
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <View style={styles.icon}>
-          <IconTile icon="trash-can-outline" tone="danger" size={56} shape="circle" />
-        </View>
+      <ScrollView
+        style={styles.dialog}
+        contentContainerStyle={[styles.content, isTextLarge && styles.compactContent]}
+      >
+        {!isTextLarge && (
+          <View style={styles.icon}>
+            <IconTile
+              icon={props.icon ?? 'trash-can-outline'}
+              tone="danger"
+              size={56}
+              shape="circle"
+            />
+          </View>
+        )}
         <AppText role="heading" variant="title" weight="bold" align="center">
           {title}
         </AppText>
@@ -68,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   content: { gap: 8, padding: 24 },
+  compactContent: { padding: 16 },
   icon: { alignItems: 'center', marginBottom: 4 },
   actions: { gap: 10, marginTop: 12 },
 }));

@@ -5,6 +5,7 @@ import type { IconName } from '../../types/content';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -22,12 +23,17 @@ export interface ListRowProps extends PropsWithChildren {
 /** `children` are shown at the right. */
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, tone, onPress, testID, children } = props;
+  const isTextLarge = useIsTextLarge();
   const label = props.accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title);
+  const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={38} />}
-      <View style={styles.texts}>
-        <AppText variant="rowTitle" color={tone === 'danger' ? 'dangerText' : 'text'}>
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} size={38} />}
+      <View style={[styles.texts, isTextLarge && styles.wideTexts]}>
+        <AppText
+          variant={isTextLarge ? 'label' : 'rowTitle'}
+          color={tone === 'danger' ? 'dangerText' : 'text'}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -41,11 +47,11 @@ export function ListRow(props: ListRowProps) {
   );
 
   return onPress ? (
-    <Touchable testID={testID} accessibilityLabel={label} onPress={onPress} style={styles.row}>
+    <Touchable testID={testID} accessibilityLabel={label} onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={rowStyle}>
       {content}
     </View>
   );
@@ -60,5 +66,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 7,
   },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   texts: { flex: 1, paddingVertical: 3 },
+  // Leaves room for an icon at the right. Anything wider wraps below the texts.
+  wideTexts: { minWidth: '84%' },
 });

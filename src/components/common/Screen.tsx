@@ -45,7 +45,7 @@ export function Screen(props: ScreenProps) {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {gradient && <GradientFill colors={gradient} direction="vertical" />}
       <View style={[sideInsets, { paddingTop: insets.top }, hasHeaderBand && styles.headerBand]}>
-        <View style={contentColumn}>{header}</View>
+        {header}
       </View>
       <View style={[styles.fill, sideInsets, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
         {showsBanners && <StatusBanners />}

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { MIN_TOUCH_TARGET } from '../../theme/spacing';
+import { MAX_FIXED_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -18,7 +19,13 @@ export function ScreenHeader({ title, children }: PropsWithChildren<{ title: str
         accessibilityLabel="Back"
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="heading" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{children}</View>

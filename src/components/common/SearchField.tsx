@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radii.button },
   content: { paddingHorizontal: MIN_TOUCH_TARGET },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  clearButton: { position: 'absolute', right: 2 },
+  clearButton: { position: 'absolute', right: 0 },
 });

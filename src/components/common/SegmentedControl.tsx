@@ -6,8 +6,11 @@ import type { IconName } from '../../types/content';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const SLIDE_DURATION_MS = 160;
+/** With large text, more segments than this are stacked. */
+const MAX_LARGE_TEXT_COLUMN_COUNT = 2;
 
 export interface Segment<Value> {
   value: Value;
@@ -25,6 +28,7 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
   const { accessibilityLabel, segments, value, onChange } = props;
   const styles = useStyles();
+  const isStacked = useIsTextLarge() && segments.length > MAX_LARGE_TEXT_COLUMN_COUNT;
   const widthPercent = 100 / segments.length;
   const leftPercent = widthPercent * segments.findIndex(segment => segment.value === value);
   const thumbPosition = useAnimatedStyle(() => ({
@@ -32,10 +36,16 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
   }));
 
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
-      <Animated.View style={[styles.thumbSlot, { width: `${widthPercent}%` }, thumbPosition]}>
-        <View style={styles.thumb} />
-      </Animated.View>
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, !isStacked && styles.row]}
+    >
+      {!isStacked && (
+        <Animated.View style={[styles.thumbSlot, { width: `${widthPercent}%` }, thumbPosition]}>
+          <View style={styles.thumb} />
+        </Animated.View>
+      )}
       {segments.map(segment => {
         const isSelected = segment.value === value;
         const color = isSelected ? 'onControl' : 'secondaryText';
@@ -46,8 +56,9 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
             aria-checked={isSelected}
             accessibilityLabel={segment.label}
             onPress={() => onChange(segment.value)}
-            style={styles.segment}
+            style={[styles.segment, !isStacked && styles.column]}
           >
+            {isStacked && isSelected && <View style={styles.thumb} />}
             {segment.icon && <Icon name={segment.icon} size={18} color={color} />}
             <AppText variant="label" color={color} align="center" style={styles.label}>
               {segment.label}
@@ -60,11 +71,17 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.segmentTrack },
-  thumbSlot: { position: 'absolute', top: 0, bottom: 0, padding: 4 },
-  thumb: { flex: 1, borderRadius: radii.block, backgroundColor: colors.control },
+  track: { borderRadius: radii.card, backgroundColor: colors.segmentTrack },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  thumbSlot: { position: 'absolute', top: 0, bottom: 0 },
+  thumb: {
+    position: 'absolute',
+    inset: 4,
+    borderRadius: radii.block,
+    backgroundColor: colors.control,
+  },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -35,7 +35,7 @@ export function Sheet(props: SheetProps) {
             {title}
           </AppText>
           {message !== undefined && (
-            <AppText color="secondaryText" align="center">
+            <AppText color="secondaryText" align="center" style={styles.message}>
               {message}
             </AppText>
           )}
@@ -68,7 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.track,
   },
-  content: { gap: 8, padding: SCREEN_PADDING },
-  actions: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_PADDING },
+  content: { gap: 8, padding: SCREEN_PADDING, paddingBottom: 4 },
+  message: { marginBottom: 6 },
+  actions: { flexDirection: 'row', gap: 10, paddingTop: 12, paddingHorizontal: SCREEN_PADDING },
   action: { flex: 1 },
 }));

@@ -39,6 +39,8 @@ export function TextField({ label, prompt, characterLimit, error, ...inputProps 
         autoComplete="off"
         error={error !== undefined}
         keyboardAppearance={theme.colorScheme}
+        // Paper caps the font scale for its fixed height. 0 lifts the cap where the input can grow.
+        maxFontSizeMultiplier={inputProps.multiline ? 0 : undefined}
         theme={createPaperTheme(theme)}
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline && styles.multiline}

@@ -4,15 +4,23 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Toast, ToastAction } from '../../store/feedback/slice';
 import { radii } from '../../theme/spacing';
+import { MAX_FIXED_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const APPEARANCES = {
   success: { tone: 'success', icon: 'check-circle' },
   info: { tone: 'accent', icon: 'information' },
   error: { tone: 'danger', icon: 'alert-circle' },
+} as const;
+
+const TITLE_PROPS = {
+  variant: 'label',
+  weight: 'bold',
+  maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
 } as const;
 
 interface ToastCardProps {
@@ -24,6 +32,7 @@ interface ToastCardProps {
 export function ToastCard({ toast, onAction, onDismiss }: ToastCardProps) {
   const { message, details = [], action } = toast;
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { tone, icon } = APPEARANCES[toast.tone];
   const { fill, tint } = useTheme().tones[tone];
   const spokenText = [message, ...details].join('. ');
@@ -40,22 +49,24 @@ export function ToastCard({ toast, onAction, onDismiss }: ToastCardProps) {
         onPress={() => (action ? onAction(action) : onDismiss())}
         style={styles.body}
       >
-        <Icon name={icon} size={20} tone={tone} />
+        {!isTextLarge && <Icon name={icon} size={20} tone={tone} />}
         <View style={styles.texts}>
-          <AppText variant="label" weight="bold">
-            {message}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText {...TITLE_PROPS} style={styles.texts}>
+              {message}
+            </AppText>
+            {action && (
+              <AppText {...TITLE_PROPS} tone={tone}>
+                {action.label}
+              </AppText>
+            )}
+          </View>
           {details.map((line, index) => (
-            <AppText key={index} variant="small">
+            <AppText key={index} variant="small" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {line}
             </AppText>
           ))}
         </View>
-        {action && (
-          <AppText variant="label" weight="bold" tone={tone}>
-            {action.label}
-          </AppText>
-        )}
       </Touchable>
       <IconButton icon="close" accessibilityLabel="Dismiss message" onPress={onDismiss} />
     </View>
@@ -65,7 +76,6 @@ export function ToastCard({ toast, onAction, onDismiss }: ToastCardProps) {
 const useStyles = createThemedStyles(({ shadows }) => ({
   toast: {
     flexDirection: 'row',
-    alignItems: 'center',
     borderLeftWidth: 4,
     borderRadius: radii.block,
     boxShadow: shadows.toast,
@@ -73,10 +83,10 @@ const useStyles = createThemedStyles(({ shadows }) => ({
   body: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     paddingLeft: 12,
     paddingVertical: 12,
   },
   texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', gap: 8 },
 }));

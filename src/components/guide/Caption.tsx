@@ -7,6 +7,7 @@ import { usePositionSeconds } from '../../hooks/usePlaybackPosition';
 import { getAnnouncement, getCurrentCue, getLongestCues } from '../../rules/captions';
 import type { Playback } from '../../store/playback/slice';
 import { AppText } from '../common/AppText';
+import { useIsTextLarge } from '../common/useIsTextLarge';
 
 /** The line with the most characters is not always the one that wraps most often. */
 const SPACER_COUNT = 4;
@@ -20,6 +21,7 @@ export function Caption({ playback, ...textProps }: CaptionProps) {
   const guide = getGuide(playback.techniqueId, playback.minutes);
   const spacerCues = useMemo(() => getLongestCues(guide.cues, SPACER_COUNT), [guide.cues]);
   const positionSeconds = usePositionSeconds();
+  const isTextLarge = useIsTextLarge();
   const isAnnounced = useIsFocused() && playback.status === 'playing';
   useAnnouncement(
     isAnnounced ? getAnnouncement(guide, positionSeconds, playback.audioStatus) : null,
@@ -33,7 +35,7 @@ export function Caption({ playback, ...textProps }: CaptionProps) {
           <AppText {...textProps}>{text}</AppText>
         </View>
       ))}
-      <View style={styles.layer}>
+      <View style={[styles.layer, !isTextLarge && styles.centered]}>
         <AppText testID="caption" {...textProps}>
           {getCurrentCue(guide.cues, positionSeconds).text}
         </AppText>
@@ -44,6 +46,8 @@ export function Caption({ playback, ...textProps }: CaptionProps) {
 
 const styles = StyleSheet.create({
   layers: { flexDirection: 'row' },
-  layer: { width: '100%', justifyContent: 'center' },
+  layer: { width: '100%' },
+  // Large text reserves more height than is in view, where centring would hide a short line.
+  centered: { justifyContent: 'center' },
   spacer: { marginRight: '-100%', opacity: 0 },
 });

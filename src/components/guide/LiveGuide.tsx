@@ -5,6 +5,7 @@ import { usePositionSeconds } from '../../hooks/usePlaybackPosition';
 import { getBreathState } from '../../rules/breathing';
 import { getCurrentCue, isCaptionMode } from '../../rules/captions';
 import type { Playback } from '../../store/playback/slice';
+import { useIsTextLarge } from '../common/useIsTextLarge';
 import { Caption } from './Caption';
 import { GuideCircle } from './GuideCircle';
 import { PhasePills } from './PhasePills';
@@ -15,6 +16,7 @@ export function LiveGuide({ playback }: { playback: Playback }) {
   const guide = getGuide(playback.techniqueId, playback.minutes);
   const { pattern } = guide.technique;
   const positionSeconds = usePositionSeconds();
+  const isTextLarge = useIsTextLarge();
   const breath = getBreathState(guide.technique, positionSeconds);
   const isPlaying = useIsFocused() && playback.status === 'playing';
   const signalsCues = isPlaying && pattern === null && isCaptionMode(playback.audioStatus);
@@ -24,10 +26,15 @@ export function LiveGuide({ playback }: { playback: Playback }) {
   return (
     <View style={styles.column}>
       <GuideCircle guide={guide} status={isPlaying ? 'playing' : 'paused'} breath={breath} />
-      {pattern && !playback.isPanicHelp && (
+      {/* With large text the caption needs the room, and the circle still names each phase. */}
+      {pattern && !playback.isPanicHelp && !isTextLarge && (
         <PhasePills pattern={pattern} activeIndex={breath?.phaseIndex} />
       )}
-      <Caption playback={playback} align="center" style={styles.caption} />
+      <Caption
+        playback={playback}
+        align="center"
+        style={isTextLarge ? styles.compactCaption : styles.caption}
+      />
     </View>
   );
 }
@@ -35,4 +42,5 @@ export function LiveGuide({ playback }: { playback: Playback }) {
 const styles = StyleSheet.create({
   column: { flexGrow: 1, justifyContent: 'space-evenly', gap: 8, marginVertical: -12 },
   caption: { paddingHorizontal: 8, fontSize: 19, lineHeight: 27, letterSpacing: -0.3 },
+  compactCaption: { lineHeight: 19 },
 });

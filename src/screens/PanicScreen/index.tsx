@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { Screen } from '../../components/common/Screen';
+import { useIsTextLarge } from '../../components/common/useIsTextLarge';
 import { AUDIO_FAILURE_MESSAGE } from '../../components/guide/constants';
 import { GuideTitle } from '../../components/guide/GuideTitle';
 import { LiveGuide } from '../../components/guide/LiveGuide';
@@ -15,7 +16,9 @@ export function PanicScreen({ navigation }: ScreenProps<'Panic'>) {
   const { gradients } = useTheme();
   const { id, minutes } = getTechnique('panic-breathing');
   const { playback, startPlayback } = useOwnedGuide(id, minutes, { isPanicHelp: true });
-  const subtitle = playback?.audioStatus === 'failed' ? AUDIO_FAILURE_MESSAGE : INVITATION;
+  // With large text, the circle and its caption need the room.
+  const invitation = useIsTextLarge() ? null : INVITATION;
+  const subtitle = playback?.audioStatus === 'failed' ? AUDIO_FAILURE_MESSAGE : invitation;
 
   // A layout effect, so that the first frame already shows the circle.
   useLayoutEffect(startPlayback, [startPlayback]);

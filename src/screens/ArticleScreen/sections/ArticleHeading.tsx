@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { LargeTitle } from '../../../components/common/LargeTitle';
 import { Tag } from '../../../components/common/Tag';
 import { TOPIC_DETAILS } from '../../../content/topics';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -14,9 +15,7 @@ export function ArticleHeading({ article }: { article: Article }) {
         <Tag label={label} icon={icon} tone={tone} />
         <Tag label={`${article.readMinutes} min read`} icon="clock-outline" tone="neutral" />
       </View>
-      <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.6}>
-        {article.title}
-      </AppText>
+      <LargeTitle>{article.title}</LargeTitle>
       <AppText variant="largeBody" color="secondaryText">
         {article.summary}
       </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { TouchableCard } from '../../../components/common/Card';
 import { Tag } from '../../../components/common/Tag';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { listThinkingTraps } from '../../../content/thinkingTraps';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useAppSelector } from '../../../hooks/store';
@@ -18,6 +19,7 @@ const DRAFT_LABEL = 'Unsaved changes';
 export const EntryCard = memo(function EntryCardContent({ entry }: { entry: DiaryEntry }) {
   const { id, emotion, intensityBefore, intensityAfter, balancedThought } = entry;
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const hasDraft = useAppSelector(state => selectHasDraft(state, id));
   const timeText = formatEntryTime(entry.createdAt, useAppSelector(selectToday));
@@ -55,7 +57,7 @@ export const EntryCard = memo(function EntryCardContent({ entry }: { entry: Diar
         </View>
       )}
       <View style={styles.footer}>
-        <View style={styles.footerTexts}>
+        <View style={isTextLarge ? styles.fullWidth : styles.footerTexts}>
           <AppText variant="label" weight="bold" color="accentText" numberOfLines={1}>
             {emotion || 'Intensity'}
           </AppText>
@@ -81,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
   },
   balancedThought: { paddingLeft: 10, borderLeftWidth: 3, borderLeftColor: colors.accentOverlay },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 2 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12, marginTop: 2 },
   footerTexts: { flex: 1 },
+  fullWidth: { width: '100%' },
 }));

@@ -62,7 +62,7 @@ export function EntryList({ entries, draftCard }: EntryListProps) {
         <View style={styles.header}>
           <SearchField
             testID="diary-search"
-            label="Search your entries"
+            label="Search entries"
             value={query}
             onChangeText={setQuery}
           />

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../../components/common/AppText';
+import { LargeTitle } from '../../../components/common/LargeTitle';
 import { Tag } from '../../../components/common/Tag';
 import { TreeDisc } from '../../../components/tree/TreeDisc';
 import { CATEGORY_LABELS } from '../../../content/categories';
@@ -48,18 +49,22 @@ export const INTRO_PAGES: IntroPage[] = [
 ];
 
 const BALANCED_COUNTS = { physical: 1, mental: 1, emotional: 1, spiritual: 1 };
-const MAX_TREE_SIZE = 260;
+const MIN_TREE_SIZE = 112;
+const MAX_TREE_SIZE = 245;
+/** Approximate height of everything else on screen. */
+const SIBLING_HEIGHT = 470;
 
 export function IntroCard({ page }: { page: IntroPage }) {
-  const treeSize = Math.min(MAX_TREE_SIZE, useWindowDimensions().height * 0.29);
+  const freeHeight = useWindowDimensions().height - SIBLING_HEIGHT;
+  const treeSize = Math.min(MAX_TREE_SIZE, Math.max(MIN_TREE_SIZE, freeHeight));
   useAnnouncement(page.title);
 
   return (
     <Animated.View entering={FadeIn} style={styles.card}>
       <TreeDisc size={treeSize} level={page.treeLevel} questCounts={BALANCED_COUNTS} />
-      <AppText role="heading" variant="largeTitle" align="center" style={styles.title}>
+      <LargeTitle align="center" style={styles.title}>
         {page.title}
-      </AppText>
+      </LargeTitle>
       <AppText variant="largeBody" color="secondaryText" align="center">
         {page.message}
       </AppText>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Chip } from '../../../components/common/Chip';
+import { LargeTitle } from '../../../components/common/LargeTitle';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { QuestCountControl } from '../../../components/QuestCountControl';
 import { ReminderGroup } from '../../../components/ReminderGroup';
@@ -21,9 +22,7 @@ export function PreferencesForm({ settings, onChange }: PreferencesFormProps) {
   return (
     <>
       <View style={styles.titles}>
-        <AppText role="heading" variant="largeTitle">
-          {TITLE}
-        </AppText>
+        <LargeTitle>{TITLE}</LargeTitle>
         <AppText color="secondaryText">You can change any of this later in Settings.</AppText>
       </View>
       <Card>

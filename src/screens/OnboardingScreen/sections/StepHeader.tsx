@@ -3,7 +3,8 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { PanicButton } from '../../../components/PanicButton';
-import { SCREEN_PADDING } from '../../../theme/spacing';
+import { contentColumn, SCREEN_PADDING } from '../../../theme/spacing';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 
 interface StepHeaderProps {
   stepIndex: number;
@@ -25,7 +26,12 @@ export function StepHeader({ stepIndex, stepCount, onBack }: StepHeaderProps) {
             style={styles.backButton}
           />
         )}
-        <AppText variant="label" color="secondaryText" style={styles.stepLabel}>
+        <AppText
+          variant="label"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.stepLabel}
+        >
           {`${stepNumber} of ${stepCount}`}
         </AppText>
         <PanicButton />
@@ -36,7 +42,12 @@ export function StepHeader({ stepIndex, stepCount, onBack }: StepHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 14, paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+  header: {
+    ...contentColumn,
+    gap: 14,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 12,
+  },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   backButton: { marginLeft: -10 },
   stepLabel: { flexGrow: 1 },

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Touchable } from '../../../components/common/Touchable';
-import { MAX_FIXED_FONT_SCALE } from '../../../components/guide/constants';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 
 /** The second half of a double tap on the Panic help button must not end the guide. */
 const INPUT_DELAY_MS = 400;

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
-import { AUDIO_FAILURE_MESSAGE, MAX_FIXED_FONT_SCALE } from '../../../components/guide/constants';
+import { AUDIO_FAILURE_MESSAGE } from '../../../components/guide/constants';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 import type { AudioStatus } from '../../../types/guide';
 
 const AUDIO_NOTE = { icon: 'lock-outline', text: 'Keeps playing when your screen locks' } as const;

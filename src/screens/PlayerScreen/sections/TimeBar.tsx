@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
-import { MAX_FIXED_FONT_SCALE } from '../../../components/guide/constants';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { usePositionSeconds } from '../../../hooks/usePlaybackPosition';
 import { getBreathState } from '../../../rules/breathing';
 import { formatDuration } from '../../../rules/formatting';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 import type { Guide } from '../../../types/guide';
 
 const TEXT_PROPS = {

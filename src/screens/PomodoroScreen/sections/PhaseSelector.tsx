@@ -40,6 +40,7 @@ export function PhaseSelector() {
         title="End this work block?"
         message="Stopping early is always allowed. This block won’t be added to your round."
         confirmLabel="End block"
+        icon="timer-off-outline"
         isVisible={requestedPhase !== null}
         onConfirm={() => requestedPhase && switchPhase(requestedPhase)}
         onClose={() => setRequestedPhase(null)}

@@ -8,9 +8,10 @@ interface StatisticProps {
   label: string;
   value: number;
   hasFlame?: boolean;
+  isCompact: boolean;
 }
 
-export function Statistic({ testID, label, value, hasFlame }: StatisticProps) {
+export function Statistic({ testID, label, value, hasFlame, isCompact }: StatisticProps) {
   const figure = formatInteger(value);
   return (
     <View accessible role="img" aria-label={`${label}: ${figure}`} style={styles.statistic}>
@@ -18,7 +19,7 @@ export function Statistic({ testID, label, value, hasFlame }: StatisticProps) {
         {hasFlame && <Icon name="fire" size={20} color="flame" />}
         <AppText
           testID={testID}
-          variant="figure"
+          variant={isCompact ? 'title' : 'figure'}
           color="accentText"
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { ProgressBar } from '../../../components/common/ProgressBar';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { TreeDisc } from '../../../components/tree/TreeDisc';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useAppSelector } from '../../../hooks/store';
@@ -15,13 +16,18 @@ import {
 import { selectDoneQuestCounts } from '../../../store/quests/selectors';
 import { Statistic } from './Statistic';
 
+/** From six digits on, the three figures fit a small phone only in smaller type. */
+const MIN_COMPACT_XP = 100_000;
+
 export function SummaryCard() {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { level, xpIntoLevel, xpForLevel } = useAppSelector(selectLevelProgress);
   const totalXp = useAppSelector(state => selectProfile(state).totalXp);
   const bestStreak = useAppSelector(state => selectProfile(state).bestStreak);
   const currentStreak = useAppSelector(selectCurrentStreak);
   const { byCategory } = useAppSelector(selectDoneQuestCounts);
+  const isCompact = totalXp >= MIN_COMPACT_XP;
 
   return (
     <Card>
@@ -39,16 +45,27 @@ export function SummaryCard() {
             progress={xpIntoLevel / xpForLevel}
           />
           <AppText variant="small" color="secondaryText">
-            {`${formatInteger(xpForLevel - xpIntoLevel)} XP to level ${level + 1}`}
+            {`${formatInteger(xpForLevel - xpIntoLevel)} XP to level\u00a0${level + 1}`}
           </AppText>
         </View>
       </View>
-      <View style={styles.statistics}>
-        <Statistic testID="total-xp" label="Total XP" value={totalXp} />
+      <View style={[styles.statistics, isTextLarge && styles.stacked]}>
+        <Statistic testID="total-xp" label="Total XP" value={totalXp} isCompact={isCompact} />
         <View style={styles.divider} />
-        <Statistic testID="current-streak" label="Day streak" value={currentStreak} hasFlame />
+        <Statistic
+          testID="current-streak"
+          label="Day streak"
+          value={currentStreak}
+          hasFlame
+          isCompact={isCompact}
+        />
         <View style={styles.divider} />
-        <Statistic testID="best-streak" label="Best streak" value={bestStreak} />
+        <Statistic
+          testID="best-streak"
+          label="Best streak"
+          value={bestStreak}
+          isCompact={isCompact}
+        />
       </View>
     </Card>
   );
@@ -64,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  divider: { width: 1, backgroundColor: colors.divider },
+  stacked: { flexDirection: 'column', gap: 10 },
+  divider: { minWidth: 1, minHeight: 1, backgroundColor: colors.divider },
 }));

@@ -47,6 +47,7 @@ export function QuestActions({ quest, techniqueId, note }: QuestActionsProps) {
             icon="undo"
             label="Undo"
             onPress={() => dispatch(undoQuest(quest.id))}
+            style={styles.button}
           />
         )}
         <Tag
@@ -84,5 +85,5 @@ export function QuestActions({ quest, techniqueId, note }: QuestActionsProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   button: { flexGrow: 1 },
-  doneLabel: { flexGrow: 1, minHeight: 50, justifyContent: 'center', borderRadius: radii.button },
+  doneLabel: { flexGrow: 4, minHeight: 50, justifyContent: 'center', borderRadius: radii.button },
 });

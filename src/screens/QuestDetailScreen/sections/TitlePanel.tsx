@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { LargeTitle } from '../../../components/common/LargeTitle';
 import { Tag } from '../../../components/common/Tag';
 import { CATEGORY_LABELS } from '../../../content/categories';
 import { useTheme } from '../../../contexts/ThemeContext';
@@ -19,9 +20,7 @@ export function TitlePanel({ template }: { template: QuestTemplate }) {
         <Tag label={`${minutes} min`} icon="clock-outline" {...tagProps} />
         <Tag label={`+${xp} XP`} {...tagProps} />
       </View>
-      <AppText role="heading" variant="largeTitle">
-        {title}
-      </AppText>
+      <LargeTitle>{title}</LargeTitle>
       <AppText>{why}</AppText>
     </View>
   );

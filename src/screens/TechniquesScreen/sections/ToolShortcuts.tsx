@@ -12,12 +12,13 @@ const SHORTCUTS = [
   { tool: 'kanban', tone: 'spiritual' },
 ] as const;
 
-/** Fits the longest label at the default text size. */
-const MIN_SHORTCUT_WIDTH = 64;
+/** Fits four shortcuts in a row at the default text size. With less room they form two pairs. */
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 export function ToolShortcuts() {
   const { openTool } = useTechniqueNavigation();
-  const flexBasis = MIN_SHORTCUT_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width < MIN_SINGLE_ROW_WIDTH * fontScale ? '40%' : '20%';
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ tool, tone }) => (

@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { SettingsButton } from '../../../components/SettingsButton';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useAppSelector } from '../../../hooks/store';
@@ -10,19 +11,24 @@ import { formatCount } from '../../../rules/formatting';
 import { selectCurrentStreak, selectToday } from '../../../store/profile/selectors';
 import { useGreeting } from '../hooks/useGreeting';
 
+/** In a narrower window the full-size greeting does not fit beside the streak. */
+const MIN_REGULAR_WIDTH = 375;
+
 export function Greeting() {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH || isTextLarge;
   const greeting = useGreeting();
   const today = useAppSelector(selectToday);
   const streakText = formatCount(useAppSelector(selectCurrentStreak), 'day');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.header, !isTextLarge && styles.row]}>
       <View style={styles.titles}>
         <AppText variant="small" color="secondaryText">
-          {format(parseLocalDate(today), 'EEEE, d MMMM')}
+          {format(parseLocalDate(today), 'EEEE, d\u00a0MMMM')}
         </AppText>
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} weight="bold">
           {greeting}
         </AppText>
       </View>
@@ -40,9 +46,10 @@ export function Greeting() {
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4, marginTop: -8 },
+  header: { gap: 4, marginTop: -4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   titles: { flexGrow: 1, flexShrink: 1, paddingLeft: 2 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   streak: {
     minHeight: 40,
     flexDirection: 'row',

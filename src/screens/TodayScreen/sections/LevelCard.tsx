@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { GradientFill } from '../../../components/common/GradientFill';
 import { ProgressBar } from '../../../components/common/ProgressBar';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAppSelector } from '../../../hooks/store';
 import { formatInteger } from '../../../rules/formatting';
@@ -15,6 +16,7 @@ import { WeekStrip } from './WeekStrip';
 
 export function LevelCard() {
   const { colorScheme, gradients } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { level, xpIntoLevel, xpForLevel } = useAppSelector(selectLevelProgress);
 
   return (
@@ -22,7 +24,7 @@ export function LevelCard() {
       <View style={styles.hero}>
         <GradientFill colors={gradients.levelCard} />
         <TreeScene level={level} />
-        <View style={styles.figures}>
+        <View style={[styles.figures, isTextLarge && styles.figuresAboveTree]}>
           <AppText variant="label" color="onGradient">
             {getTreeStage(level).name}
           </AppText>
@@ -41,7 +43,7 @@ export function LevelCard() {
             <AppText variant="small" weight="bold" color="onGradient">
               {formatInteger(xpIntoLevel)}
             </AppText>
-            {` / ${formatInteger(xpForLevel)} XP to level ${level + 1}`}
+            {` / ${formatInteger(xpForLevel)} XP to level\u00a0${level + 1}`}
           </AppText>
         </View>
       </View>
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, borderRadius: radii.sheet, overflow: 'hidden' },
   hero: { minHeight: 160, justifyContent: 'center' },
   figures: { width: '50%', paddingLeft: 18, paddingTop: 16, paddingBottom: 24 },
+  figuresAboveTree: { width: '100%', paddingRight: 10, paddingBottom: 140 },
   xpBar: { marginTop: 10, marginBottom: 8, marginRight: 8 },
 });

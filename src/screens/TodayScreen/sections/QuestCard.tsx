@@ -5,12 +5,14 @@ import { TouchableCard } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
 import { Tag } from '../../../components/common/Tag';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { CATEGORY_LABELS } from '../../../content/categories';
 import { formatCount } from '../../../rules/formatting';
 import type { QuestWithTemplate } from '../../../store/quests/selectors';
 
 export function QuestCard({ quest, template }: QuestWithTemplate) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { title, category, minutes } = template;
   const { label, icon } = CATEGORY_LABELS[category];
   const isDone = quest.status === 'done';
@@ -22,10 +24,10 @@ export function QuestCard({ quest, template }: QuestWithTemplate) {
       testID="quest-card"
       accessibilityLabel={isDone ? `${summary}, done` : summary}
       onPress={() => navigation.navigate('QuestDetail', { questId: quest.id })}
-      style={styles.card}
+      style={[styles.card, isTextLarge && styles.stackedCard]}
     >
-      <IconTile icon={icon} tone={category} />
-      <View style={styles.texts}>
+      {!isTextLarge && <IconTile icon={icon} tone={category} />}
+      <View style={isTextLarge ? styles.stackedTexts : styles.texts}>
         <AppText testID="quest-title" variant="rowTitle" color={isDone ? 'secondaryText' : 'text'}>
           {title}
         </AppText>
@@ -52,6 +54,8 @@ export function QuestCard({ quest, template }: QuestWithTemplate) {
 
 const styles = StyleSheet.create({
   card: { minHeight: 68, flexDirection: 'row', alignItems: 'center', padding: 11 },
+  stackedCard: { flexDirection: 'column', alignItems: 'flex-start', gap: 6, padding: 14 },
   texts: { flex: 1 },
+  stackedTexts: { alignSelf: 'stretch' },
   awardedXp: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 9 },
 });

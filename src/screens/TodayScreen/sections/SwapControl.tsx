@@ -45,7 +45,7 @@ export function SwapControl() {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <View>
+        <View style={styles.options}>
           {pendingQuests.map(({ quest, template }) => (
             <ListRow
               key={quest.id}
@@ -68,4 +68,6 @@ export function SwapControl() {
 const styles = StyleSheet.create({
   button: { justifyContent: 'center' },
   pill: { paddingHorizontal: 11, paddingVertical: 7 },
+  // Cancels the side padding of `ListRow`, because the sheet is already padded.
+  options: { marginHorizontal: -14 },
 });

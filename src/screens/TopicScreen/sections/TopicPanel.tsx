@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { RingLegend } from '../../../components/articles/RingLegend';
 import { TopicRing } from '../../../components/articles/TopicRing';
 import { AppText } from '../../../components/common/AppText';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { TOPIC_DETAILS } from '../../../content/topics';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
@@ -12,14 +13,17 @@ import type { Topic } from '../../../types/content';
 
 export function TopicPanel({ topic }: { topic: Topic }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { counts } = useAppSelector(state => selectTopicSummary(state, topic));
   const { description, tone } = TOPIC_DETAILS[topic];
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <View style={[styles.panel, { backgroundColor }]}>
-      <View style={styles.introduction}>
+      <View style={[styles.introduction, !isTextLarge && styles.row]}>
         <TopicRing topic={topic} counts={counts} />
-        <AppText style={styles.description}>{description}</AppText>
+        <AppText align={isTextLarge ? 'center' : undefined} style={styles.description}>
+          {description}
+        </AppText>
       </View>
       <View style={styles.legend}>
         <RingLegend counts={counts} tone={tone} />
@@ -30,7 +34,8 @@ export function TopicPanel({ topic }: { topic: Topic }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: { gap: 12, marginBottom: 6, padding: 14, borderRadius: radii.sheet },
-  introduction: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  description: { flex: 1 },
+  introduction: { alignItems: 'center', gap: 14 },
+  row: { flexDirection: 'row' },
+  description: { flexShrink: 1 },
   legend: { paddingVertical: 9, borderRadius: radii.block, backgroundColor: colors.card },
 }));
