@@ -53,6 +53,8 @@ export function Screen(props: ScreenProps) {
           {isScrollable ? (
             <ScrollView
               ref={scrollViewRef}
+              // Focusable, so that a keyboard can scroll content that has no controls.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.scrollContent}
             >
