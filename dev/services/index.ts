@@ -5,6 +5,7 @@ import { PANIC_URL } from '../../src/services/links';
 import { createAudioElementPlayer } from './audioElementPlayer';
 import { CssGradient } from './CssGradient';
 import { createIndexedDbStorage } from './indexedDbStorage';
+import { createInertServices } from './inertServices';
 import { TimeInput } from './TimeInput';
 
 /** Browser stand-ins, configured by the page's query string. They deliver no notifications. */
@@ -14,28 +15,15 @@ export function createBrowserServices(query: URLSearchParams): Services {
   const launchUrls = query.get('screen') === 'panic' ? [PANIC_URL] : [];
 
   return {
+    ...createInertServices(permission),
     storage: createChunkedStorage(createIndexedDbStorage(databaseName)),
     player: createAudioElementPlayer({ corruptsFiles: query.get('audio') === 'broken' }),
     audioSources: AUDIO_SOURCES,
-    reminders: {
-      requestPermission: async () => permission,
-      permission: async () => permission,
-      schedule: async () => {},
-      cancel: async () => {},
-    },
-    timerAlert: {
-      set: async () => (permission === 'granted' ? 'exact' : 'denied'),
-      cancel: async () => {},
-      openAlarmSettings: async () => {},
-    },
-    haptics: { trigger() {} },
-    screenAwake: { activate() {}, deactivate() {} },
     links: {
       consumeLaunchUrl: async () => launchUrls.shift() ?? null,
       subscribe: () => () => {},
       openSystemSettings: async () => {},
     },
-    nativeAppearance: { setColorScheme() {} },
     Gradient: CssGradient,
     TimePicker: TimeInput,
   };

@@ -8,10 +8,13 @@ import { lazyScreens } from './lazyScreens';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// On iOS 26 a swipe from anywhere would go back, closing Panic help or a board by accident.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootStack() {
   const hasProfile = useAppSelector(selectHasProfile);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Panic" component={PanicScreen} options={{ animation: 'none' }} />
       <Stack.Screen name="Player" component={lazyScreens.Player} />

@@ -1,9 +1,9 @@
 const GRID_COLUMN_COUNT = 2;
-const GRID_SPACING = { padding: 8, gap: 8 };
+const GRID_SPACING = { padding: 12, gap: 8 };
 const ROW_SPACING = { padding: 16, gap: 12 };
 
 // The minimum widths apply at a font scale of 1.
-const MIN_GRID_LANE_WIDTH = 136;
+const MIN_GRID_LANE_WIDTH = 160;
 const MIN_ROW_LANE_WIDTH = 220;
 const MAX_PAGED_LANE_WIDTH = 420;
 /** Width that a paged lane leaves free, so that its neighbours are partly visible. */

@@ -1,7 +1,7 @@
 import type { Category } from '../types/category';
 
 /** `fill` is for bars and rings, never behind text. `text` is legible on `tint` and on cards. */
-export interface Tone {
+interface Tone {
   fill: string;
   tint: string;
   text: string;

@@ -9,7 +9,7 @@ export const lightGradients = {
   wash: ['#F0F4FF', '#F8F9FF', '#FFF3E6'],
 };
 
-export type Gradients = typeof lightGradients;
+type Gradients = typeof lightGradients;
 
 export const darkGradients: Gradients = {
   ...lightGradients,

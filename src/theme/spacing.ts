@@ -1,7 +1,7 @@
 export const SCREEN_PADDING = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_TARGET = 44;
-export const MAX_CONTENT_WIDTH = 600;
+const MAX_CONTENT_WIDTH = 600;
 
 /** Bottom padding that lets a list scroll clear of a floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 84;

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { pressElement, pressTestId, renderApp, restartApp, setSwitchValue } from '../support/app';
 
@@ -71,4 +72,15 @@ test('onboarding is not shown again after a restart', async () => {
   await restartApp(app);
 
   expect(screen.getAllByTestId('quest-card')).toHaveLength(4);
+});
+
+test('the Back button of Android returns to the previous step', async () => {
+  const platformReplacement = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  await openPreferencesStep();
+  const [, backListener] = addListenerSpy.mock.lastCall;
+  await act(async () => backListener());
+  platformReplacement.restore();
+
+  expect(screen.getByText('3 of 4')).toBeOnTheScreen();
 });

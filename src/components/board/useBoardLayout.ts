@@ -3,15 +3,11 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { computeBoardLayout } from '../../rules/boardLayout';
 import type { BoardDefinition } from './types';
 
-/** In a narrower grid, a card beside its checkbox has room for about one word per line. */
-const MIN_GRID_WIDTH = 350;
-
 /** Lays out the lanes for the width that `onLayout` reports, and until then for the window. */
 export function useBoardLayout(board: BoardDefinition) {
-  const { lanes } = board;
+  const { lanes, preferredArrangement } = board;
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
-  const preferredArrangement = width < MIN_GRID_WIDTH ? 'row' : board.preferredArrangement;
   const layout = useMemo(
     () => computeBoardLayout({ preferredArrangement, laneCount: lanes.length, width, fontScale }),
     [preferredArrangement, lanes, width, fontScale],

@@ -14,6 +14,7 @@ interface HostedModalProps extends PropsWithChildren {
   accessibilityLabel: string;
   position: 'bottom' | 'center';
   isVisible: boolean;
+  onShow?(): void;
   onClose(): void;
 }
 
@@ -42,6 +43,7 @@ export function HostedModal(props: HostedModalProps) {
     <Modal
       aria-label={accessibilityLabel}
       isVisible={isVisible}
+      onModalShow={() => props.onShow?.()}
       onModalHide={() => release(modalId)}
       onBackButtonPress={onClose}
       customBackdrop={

@@ -11,6 +11,8 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   message?: string;
   isVisible: boolean;
+  /** Called when the opening animation ends. */
+  onShow?(): void;
   onClose(): void;
   closeLabel?: string;
   /** A button beside the close button. */
@@ -26,6 +28,7 @@ export function Sheet(props: SheetProps) {
       accessibilityLabel={title}
       position="bottom"
       isVisible={isVisible}
+      onShow={props.onShow}
       onClose={onClose}
     >
       <View style={[styles.sheet, { paddingBottom: insets.bottom + SCREEN_PADDING }]}>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -8,6 +9,7 @@ import { radii } from '../../theme/spacing';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'maxLength' | 'ref'> {
+  ref?: Ref<NativeTextInput>;
   label: string;
   value: string;
   /** One line of guidance under the label. */

@@ -1,6 +1,6 @@
 import type { TreeStage } from '../../rules/levels';
 
-export type TreeFeature = 'canopy' | 'blossoms' | 'fruit' | 'roots' | 'crown' | 'bird';
+type TreeFeature = 'canopy' | 'blossoms' | 'fruit' | 'roots' | 'crown' | 'bird';
 
 export interface TreeShape {
   /** Scale that fits the drawing into about 150 by 135 units. */

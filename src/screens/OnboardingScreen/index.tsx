@@ -5,6 +5,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAppDispatch } from '../../hooks/store';
 import { completeOnboarding } from '../../store/profile/thunks';
 import { DEFAULT_SETTINGS } from '../../types/profile';
+import { useOnboardingStep } from './hooks/useOnboardingStep';
 import { INTRO_PAGES, IntroCard } from './sections/IntroCard';
 import { PreferencesForm } from './sections/PreferencesForm';
 import { StepHeader } from './sections/StepHeader';
@@ -14,7 +15,7 @@ const STEP_COUNT = INTRO_PAGES.length + 1;
 export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const { gradients } = useTheme();
-  const [stepIndex, setStepIndex] = useState(0);
+  const [stepIndex, setStepIndex] = useOnboardingStep();
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const introPage = INTRO_PAGES[stepIndex];
 

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { useAppDispatch } from '../../../hooks/store';
 import { validateLength } from '../../../rules/input';
 import { MAX_TITLE_LENGTH, TASK_NOUNS } from '../../../rules/tasks';
@@ -26,6 +28,7 @@ export function TaskEditor(props: TaskEditorProps) {
   const { board, target, isVisible, onSelectLane, onAdd, onMove, onClose } = props;
   const dispatch = useAppDispatch();
   const { text, error, changeText, submitText } = useTitleDraft(board.name, target);
+  const inputRef = useRef<TextInput>(null);
   const isNew = target.mode === 'add';
 
   /** Returns false, and leaves the sheet open, if the title is invalid. */
@@ -72,6 +75,8 @@ export function TaskEditor(props: TaskEditorProps) {
     <Sheet
       title={`${isNew ? 'New' : 'Edit'} ${TASK_NOUNS[board.name]}`}
       isVisible={isVisible}
+      // With `autoFocus`, Android focuses the input before its window can show a keyboard.
+      onShow={isNew ? () => inputRef.current?.focus() : undefined}
       onClose={closeSheet}
       closeLabel="Close"
       primaryAction={
@@ -79,6 +84,7 @@ export function TaskEditor(props: TaskEditorProps) {
       }
     >
       <TextField
+        ref={inputRef}
         testID="task-title"
         label="Title"
         placeholder="What needs doing?"
@@ -87,7 +93,6 @@ export function TaskEditor(props: TaskEditorProps) {
         onChangeText={isVisible ? changeText : undefined}
         characterLimit={MAX_TITLE_LENGTH}
         error={error}
-        autoFocus={isNew}
         multiline={!isNew}
         returnKeyType="done"
         submitBehavior="submit"

@@ -4,7 +4,7 @@ const MAX_BAR_WIDTH = 18;
 const BAR_WIDTH_RATIO = 0.66;
 const SEGMENT_GAP = 1.5;
 
-export interface PlotLayout {
+interface PlotLayout {
   width: number;
   height: number;
   heightPerXp: number;

@@ -99,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
   },
   picker: { minHeight: 48, borderWidth: 0 },
-  // Android's popup follows the system theme unless each option sets both colours.
   option: {
     color: colors.text,
     backgroundColor: colors.card,
