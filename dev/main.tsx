@@ -1,6 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { Services } from '../src/services';
+import { getAppStore } from '../src/store/getAppStore';
+import { prefetchScreens } from './prefetchScreens';
 import { createBrowserServices } from './services';
 import { preventScrollDuringDrag } from './preventScrollDuringDrag';
 
@@ -24,6 +26,14 @@ async function startPreview(): Promise<void> {
   }
 
   createRoot(document.getElementById('root')!).render(<App services={services} />);
+
+  const store = getAppStore(services);
+  const unsubscribe = store.subscribe(() => {
+    if (store.getState().storageStatus.isLoaded) {
+      unsubscribe();
+      prefetchScreens();
+    }
+  });
 }
 
 startPreview();

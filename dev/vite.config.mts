@@ -43,6 +43,8 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     base: './',
     define,
+    // `JSON.parse` reads the bundled content faster than the equivalent object literals.
+    json: { stringify: true, namedExports: false },
     plugins: [createWorkletsPlugin()],
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
 import { useAppSelector } from '../hooks/store';
 import { LoadingScreen } from '../screens/LoadingScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { selectHasProfile } from '../store/profile/selectors';
-import type { TabParamList } from '../types/navigation';
+import type { ScreenProps, TabParamList } from '../types/navigation';
 import { lazyScreens } from './lazyScreens';
 import { TabBar } from './TabBar';
 
@@ -14,10 +15,16 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 /** The bottom route of the root stack: a skeleton, then Onboarding or the tabs. */
-export function HomeScreen() {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const isLoaded = useAppSelector(state => state.storageStatus.isLoaded);
   const hasProfile = useAppSelector(selectHasProfile);
+  const [hasBeenFocused, setHasBeenFocused] = useState(navigation.isFocused);
+  useEffect(() => navigation.addListener('focus', () => setHasBeenFocused(true)), [navigation]);
 
+  // After a launch from the shortcut, nothing renders below Panic help until it closes.
+  if (!hasBeenFocused) {
+    return null;
+  }
   if (!isLoaded) {
     return <LoadingScreen />;
   }

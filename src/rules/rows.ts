@@ -20,19 +20,23 @@ export function compareDescending(first: string, second: string): number {
   return first > second ? -1 : 1;
 }
 
-/** Replaces each row whose id is in `changedRows` at its index, and appends the other changes. */
+/**
+ * Replaces each row whose id is in `changedRows` at its index, and appends the other changes. It
+ * searches from the end, where the rows that change usually are.
+ */
 export function upsertRows<Row>(rows: Row[], changedRows: Row[], getRowId: GetRowId<Row>): Row[] {
   if (changedRows.length === 0) {
     return rows;
   }
   const remainingById = new Map(changedRows.map(row => [getRowId(row), row]));
-  const updatedRows = rows.map(row => {
-    const changedRow = remainingById.get(getRowId(row));
-    if (!changedRow) {
-      return row;
+  const updatedRows = rows.slice();
+  for (let index = rows.length - 1; index >= 0 && remainingById.size > 0; index--) {
+    const rowId = getRowId(rows[index]!);
+    const changedRow = remainingById.get(rowId);
+    if (changedRow) {
+      updatedRows[index] = changedRow;
+      remainingById.delete(rowId);
     }
-    remainingById.delete(getRowId(row));
-    return changedRow;
-  });
+  }
   return updatedRows.concat([...remainingById.values()]);
 }

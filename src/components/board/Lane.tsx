@@ -17,7 +17,7 @@ import { LaneHeader } from './LaneHeader';
 import { CARD_INSET } from './TaskCard';
 import type { BoardDefinition, LaneDefinition, RevealRequest } from './types';
 
-const FIRST_BATCH_SIZE = 4;
+const FIRST_BATCH_SIZE = 3;
 
 interface LaneProps {
   board: BoardDefinition;

@@ -1,3 +1,4 @@
+import { Deferred } from '../../components/common/Deferred';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { getArticleBody } from '../../content/articleBodies';
@@ -22,7 +23,9 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
       <ArticleHeading article={article} />
       {TOPIC_DETAILS[article.topic].hasCrisisNote && <CrisisNote />}
       <MarkdownBody markdown={getArticleBody(article.id)} />
-      <NextSteps article={article} />
+      <Deferred>
+        <NextSteps article={article} />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { Deferred } from '../../components/common/Deferred';
 import { Screen } from '../../components/common/Screen';
 import { AchievementsCard } from './sections/AchievementsCard';
 import { CalendarCard } from './sections/CalendarCard';
@@ -8,27 +8,17 @@ import { SummaryCard } from './sections/SummaryCard';
 import { TreeCard } from './sections/TreeCard';
 import { XpChartCard } from './sections/XpChartCard';
 
-/** These cards start off screen, so they mount after the first paint. */
-function DeferredCards() {
-  const isMounted = useDeferredValue(true, false);
-  return (
-    isMounted && (
-      <>
-        <TreeCard />
-        <CalendarCard />
-        <HistoryCard />
-      </>
-    )
-  );
-}
-
 export function ProgressScreen() {
   return (
     <Screen header={<ProgressHeader />} hasHeaderBand>
       <SummaryCard />
       <XpChartCard />
       <AchievementsCard />
-      <DeferredCards />
+      <Deferred>
+        <TreeCard />
+        <CalendarCard />
+        <HistoryCard />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { Deferred } from '../../components/common/Deferred';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ReminderGroup } from '../../components/ReminderGroup';
@@ -16,8 +17,10 @@ export function SettingsScreen() {
       <QuestsGroup {...groupProps} />
       <SoundGroup {...groupProps} />
       <AppearanceGroup {...groupProps} />
-      <AboutGroup />
-      <ResetGroup />
+      <Deferred>
+        <AboutGroup />
+        <ResetGroup />
+      </Deferred>
     </Screen>
   );
 }

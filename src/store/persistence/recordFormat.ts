@@ -2,6 +2,9 @@ import { freeze } from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 import { upsertRows, type GetRowId } from '../../rules/rows';
 
+/** A compiled schema validates faster, but compiling costs more than checking a few rows. */
+const MIN_ROW_COUNT_TO_COMPILE = 100;
+
 /** How the value under one storage key is validated, journalled and merged. */
 export interface RecordFormat<Value> {
   /** Returns null if `data` as a whole is invalid. */
@@ -46,10 +49,11 @@ export function createCollectionFormat<Row>(
     if (!Array.isArray(data)) {
       return null;
     }
+    const schema = data.length < MIN_ROW_COUNT_TO_COMPILE ? rowSchema : z.compile(rowSchema);
     const validRows: Row[] = [];
     const invalidRows: unknown[] = [];
     for (const row of data) {
-      const result = rowSchema.safeParse(row);
+      const result = schema.safeParse(row);
       if (result.success) {
         validRows.push(result.data);
       } else {

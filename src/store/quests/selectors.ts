@@ -25,8 +25,13 @@ export function selectDailyQuests(state: RootState): DailyQuest[] {
   return state.dailyQuests;
 }
 
+/** All rows of the set on screen, including a swapped one. */
+const selectSetRows = createSelector([selectDailyQuests, selectQuestSetDate], (quests, setDate) =>
+  quests.filter(quest => quest.date === setDate),
+);
+
 export const selectQuestSet = createSelector(
-  [selectDailyQuests, selectQuestSetDate],
+  [selectSetRows, selectQuestSetDate],
   (quests, setDate) => joinTemplates(listVisibleQuests(quests, setDate)),
 );
 
@@ -40,7 +45,7 @@ export const selectQuestById = createSelector(
 );
 
 export const selectIsSwapAvailable = createSelector(
-  [selectProfile, selectDailyQuests, selectQuestSetDate],
+  [selectProfile, selectSetRows, selectQuestSetDate],
   isSwapAvailable,
 );
 

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
+import { Deferred } from '../../../components/common/Deferred';
 import { TextField } from '../../../components/common/TextField';
 import { MAX_DIARY_TEXT_LENGTH } from '../../../rules/diaryDrafts';
 import type { DiaryTextFieldName } from '../../../types/diary';
@@ -20,8 +21,6 @@ const WritingField = memo(function WritingFieldContent({ name }: { name: DiaryTe
 });
 
 export function FormSteps() {
-  // The first step fills the screen, so the others mount in a background render.
-  const showsAllSteps = useDeferredValue(true, false);
   useDraftAutosave();
 
   return (
@@ -30,25 +29,23 @@ export function FormSteps() {
         <WritingField name="situation" />
         <WritingField name="thought" />
       </StepCard>
-      {showsAllSteps && (
-        <>
-          <StepCard stepNumber={2} title="The feeling">
-            <WritingField name="emotion" />
-            <IntensityField name="intensityBefore" />
-          </StepCard>
-          <StepCard stepNumber={3} title="Thinking traps">
-            <ThinkingTrapsField />
-          </StepCard>
-          <StepCard stepNumber={4} title="Both sides">
-            <WritingField name="evidenceFor" />
-            <WritingField name="evidenceAgainst" />
-          </StepCard>
-          <StepCard stepNumber={5} title="A fairer view">
-            <WritingField name="balancedThought" />
-            <IntensityAfterField />
-          </StepCard>
-        </>
-      )}
+      <Deferred>
+        <StepCard stepNumber={2} title="The feeling">
+          <WritingField name="emotion" />
+          <IntensityField name="intensityBefore" />
+        </StepCard>
+        <StepCard stepNumber={3} title="Thinking traps">
+          <ThinkingTrapsField />
+        </StepCard>
+        <StepCard stepNumber={4} title="Both sides">
+          <WritingField name="evidenceFor" />
+          <WritingField name="evidenceAgainst" />
+        </StepCard>
+        <StepCard stepNumber={5} title="A fairer view">
+          <WritingField name="balancedThought" />
+          <IntensityAfterField />
+        </StepCard>
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { contentColumn, SCREEN_PADDING } from '../../../theme/spacing';
 import { TOPICS } from '../../../types/content';
@@ -8,9 +8,12 @@ import { MapRow } from '../map/MapRow';
 
 /** Used until the first layout event. */
 const INITIAL_WIDTH = 390;
+/** Enough to fill a phone's screen. The other rows mount in a background render. */
+const INITIAL_ROW_COUNT = 6;
 
 export function KnowledgeMap() {
   const [width, setWidth] = useState(INITIAL_WIDTH);
+  const rowCount = useDeferredValue<number>(TOPICS.length, INITIAL_ROW_COUNT);
 
   function measureWidth({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden screen reports a width of 0.
@@ -23,7 +26,7 @@ export function KnowledgeMap() {
     <ScrollView contentContainerStyle={styles.content}>
       <Hills />
       <View style={styles.column} onLayout={measureWidth}>
-        {TOPICS.map((topic, index) => (
+        {TOPICS.slice(0, rowCount).map((topic, index) => (
           <MapRow key={topic} topic={topic} index={index} mapWidth={width} />
         ))}
         <MapLegend />

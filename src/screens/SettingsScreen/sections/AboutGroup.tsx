@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { version } from '../../../../package.json';
+import packageJson from '../../../../package.json';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
@@ -30,7 +30,7 @@ export function AboutGroup() {
       </ListRow>
       <ListRow testID="version" icon="information-outline" title="Version">
         <AppText variant="label" color="secondaryText">
-          {version}
+          {packageJson.version}
         </AppText>
       </ListRow>
     </RowGroup>
