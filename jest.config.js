@@ -17,6 +17,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/test/bundles/'],
   testTimeout: 120_000,
+  maxWorkers: '100%',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleError.ts'],
   transform: {
