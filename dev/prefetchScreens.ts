@@ -4,7 +4,10 @@ import { lazyScreens } from '../src/navigation/lazyScreens';
 export async function prefetchScreens(): Promise<void> {
   for (const { loadScreen } of Object.values(lazyScreens)) {
     await new Promise(resolve => requestIdleCallback(resolve));
-    // A screen whose download fails here is requested again when it opens.
+    if (!navigator.onLine) {
+      return;
+    }
+    // A failed download is reported when its screen opens.
     await loadScreen().catch(() => {});
   }
 }

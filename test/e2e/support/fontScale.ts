@@ -38,7 +38,7 @@ function observeAndScaleTexts(fontScale) {
 export async function emulateFontScale(page, fontScale) {
   await page.addInitScript(observeAndScaleTexts, fontScale);
   // react-native-web reports a constant `fontScale` of 1.
-  await page.route('**/*.js', async route => {
+  await page.route('**/index-*.js', async route => {
     const response = await route.fetch();
     const source = await response.text();
     await route.fulfill({
