@@ -10,4 +10,6 @@ export async function prefetchScreens(): Promise<void> {
     // A failed download is reported when its screen opens.
     await loadScreen().catch(() => {});
   }
+  // Browser tests wait for this attribute before they go offline.
+  document.body.setAttribute('data-screens-prefetched', '');
 }

@@ -3,7 +3,7 @@ import { getAudioPosition, serveRecording } from './support/recordings';
 
 /** The preview fetches the fonts and screens that a phone has bundled, so they must load first. */
 async function disconnectNetwork(page) {
-  await page.waitForLoadState('networkidle');
+  await page.locator('body[data-screens-prefetched]').waitFor({ timeout: 60_000 });
   await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
   // Chromium fetches the page's icon again for its media controls when audio starts.
   await page.route('**/favicon*', route => route.fulfill({ path: 'dev/favicon.png' }));
