@@ -4,27 +4,21 @@ import { TOPIC_DETAILS } from '../../content/topics';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { ARTICLE_STATUSES, type ArticleCounts } from '../../rules/articleProgress';
 import type { Topic } from '../../types/content';
+import { createArcPath } from '../circleGeometry';
 import { IconTile } from '../common/IconTile';
 import { useStatusPaints } from './useStatusPaints';
 
 export const RING_SIZE = 84;
 
-const DASH_RADIUS = 35.5;
+const DASH_CIRCLE = { center: RING_SIZE / 2, radius: 35.5 };
 /** The part of each article's sector that stays empty at either end of its dash. */
 const GAP_FRACTION = 0.21;
 
-/** `turns` is measured clockwise from the top of the ring, from 0 to 1. */
-function formatRingPoint(turns: number): string {
-  const x = RING_SIZE / 2 + DASH_RADIUS * Math.sin(turns * 2 * Math.PI);
-  const y = RING_SIZE / 2 - DASH_RADIUS * Math.cos(turns * 2 * Math.PI);
-  return `${x.toFixed(1)} ${y.toFixed(1)}`;
-}
-
 function createDashesPath(firstIndex: number, dashCount: number, sectorCount: number): string {
   return Array.from({ length: dashCount }, (_, offset) => {
-    const start = formatRingPoint((firstIndex + offset + GAP_FRACTION) / sectorCount);
-    const end = formatRingPoint((firstIndex + offset + 1 - GAP_FRACTION) / sectorCount);
-    return `M${start}A${DASH_RADIUS} ${DASH_RADIUS} 0 0 1 ${end}`;
+    const start = (firstIndex + offset + GAP_FRACTION) / sectorCount;
+    const end = (firstIndex + offset + 1 - GAP_FRACTION) / sectorCount;
+    return createArcPath(DASH_CIRCLE, start, end);
   }).join('');
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { getCirclePoint } from '../../../components/circleGeometry';
 import { useTheme } from '../../../contexts/ThemeContext';
 import type { ToneName } from '../../../theme/colors';
 
@@ -18,7 +19,7 @@ interface TimerRingProps {
 export function TimerRing({ progress, tone }: TimerRingProps) {
   const { colors, tones } = useTheme();
   const color = tones[tone].fill;
-  const angle = 2 * Math.PI * progress;
+  const knobPoint = getCirclePoint({ center: CENTER, radius: RADIUS }, progress);
   const ring = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', stroke: color, strokeWidth: 8 };
 
   return (
@@ -34,8 +35,8 @@ export function TimerRing({ progress, tone }: TimerRingProps) {
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
         <Circle
-          cx={CENTER + RADIUS * Math.sin(angle)}
-          cy={CENTER - RADIUS * Math.cos(angle)}
+          cx={knobPoint.x}
+          cy={knobPoint.y}
           r={9}
           fill={colors.card}
           stroke={color}
