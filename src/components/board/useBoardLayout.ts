@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { computeBoardLayout } from '../../rules/boardLayout';
 import type { BoardDefinition } from './types';
 
@@ -7,7 +8,7 @@ import type { BoardDefinition } from './types';
 export function useBoardLayout(board: BoardDefinition) {
   const { lanes, preferredArrangement } = board;
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const { width, onLayout } = useMeasuredWidth(windowWidth);
   const layout = useMemo(
     () => computeBoardLayout({ preferredArrangement, laneCount: lanes.length, width, fontScale }),
     [preferredArrangement, lanes, width, fontScale],
@@ -15,13 +16,6 @@ export function useBoardLayout(board: BoardDefinition) {
   const laneRows = Array.from({ length: layout.rowCount }, (_, rowIndex) =>
     lanes.slice(rowIndex * layout.columnCount, (rowIndex + 1) * layout.columnCount),
   );
-
-  function onLayout({ nativeEvent }: LayoutChangeEvent) {
-    // A hidden screen reports a width of 0.
-    if (nativeEvent.layout.width > 0) {
-      setWidth(nativeEvent.layout.width);
-    }
-  }
 
   return { layout, laneRows, onLayout };
 }

@@ -1,5 +1,6 @@
-import { useDeferredValue, useState } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useDeferredValue } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { contentColumn, SCREEN_PADDING } from '../../../theme/spacing';
 import { TOPICS } from '../../../types/content';
 import { Hills } from '../map/Hills';
@@ -12,20 +13,13 @@ const INITIAL_WIDTH = 390;
 const INITIAL_ROW_COUNT = 6;
 
 export function KnowledgeMap() {
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useMeasuredWidth(INITIAL_WIDTH);
   const rowCount = useDeferredValue<number>(TOPICS.length, INITIAL_ROW_COUNT);
-
-  function measureWidth({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A hidden screen reports a width of 0.
-    if (layout.width > 0) {
-      setWidth(layout.width);
-    }
-  }
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Hills />
-      <View style={styles.column} onLayout={measureWidth}>
+      <View style={styles.column} onLayout={onLayout}>
         {TOPICS.slice(0, rowCount).map((topic, index) => (
           <MapRow key={topic} topic={topic} index={index} mapWidth={width} />
         ))}

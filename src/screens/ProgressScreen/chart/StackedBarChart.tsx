@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/common/AppText';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useAppSelector } from '../../../hooks/store';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { DAYS_PER_WEEK } from '../../../rules/calendar';
 import { formatDayLabel } from '../../../rules/dayLabels';
 import { XP_SERIES, type XpBar } from '../../../rules/xpChart';
@@ -24,14 +24,14 @@ export function StackedBarChart({ bars }: { bars: XpBar[] }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const today = useAppSelector(selectToday);
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useMeasuredWidth(INITIAL_WIDTH);
   const isWeek = bars.length === DAYS_PER_WEEK;
   const highestXp = Math.max(...bars.map(bar => bar.totalXp));
   const scaleXp = Math.max(MIN_SCALE_XP, highestXp);
   const plot = { width, height: PLOT_HEIGHT, heightPerXp: MAX_BAR_HEIGHT / scaleXp };
 
   return (
-    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View onLayout={onLayout}>
       {highestXp === 0 ? (
         <View style={styles.empty}>
           <AppText color="secondaryText" align="center">
