@@ -1,10 +1,11 @@
 import path from 'node:path';
+import { PROJECT_ROOT } from '../projectRoot';
 import { readArticles } from './articles';
 import { readGuides } from './guides';
 import { readLicences } from './licences';
 
-export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
-export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../src/content/generated');
+const CONTENT_DIRECTORY = path.join(PROJECT_ROOT, 'content');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'src/content/generated');
 
 /** Returns the data of each generated JSON file, keyed by file name. */
 export function compileContent(): Record<string, unknown> {

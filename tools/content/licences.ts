@@ -1,12 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Licence } from '../../src/types/licence';
+import { PROJECT_ROOT } from '../projectRoot';
 import { listRuntimePackages, type InstalledPackage } from './runtimePackages';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-
 function readProjectFile(relativePath: string): string {
-  return readFileSync(path.join(PROJECT_DIRECTORY, relativePath), 'utf8');
+  return readFileSync(path.join(PROJECT_ROOT, relativePath), 'utf8');
 }
 
 /** For a package that declares `spdxId` but ships no licence file. */
@@ -55,7 +54,7 @@ function reflowText(text: string): string {
 
 /** Reads the licences of the bundled fonts and the installed runtime dependencies. */
 export function readLicences(): Licence[] {
-  const packageLicences = listRuntimePackages(PROJECT_DIRECTORY).map(readPackageLicence);
+  const packageLicences = listRuntimePackages(PROJECT_ROOT).map(readPackageLicence);
   return [...readFontLicences(), ...packageLicences].map(licence => ({
     ...licence,
     text: reflowText(licence.text),

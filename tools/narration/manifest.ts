@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { OUTPUT_DIRECTORY } from '../content/compileContent';
+import { PROJECT_ROOT } from '../projectRoot';
 
-export const AUDIO_DIRECTORY = path.resolve(__dirname, '../../assets/audio');
+export const AUDIO_DIRECTORY = path.join(PROJECT_ROOT, 'assets/audio');
 const MANIFEST_PATH = path.join(AUDIO_DIRECTORY, 'manifest.json');
 
 export interface Recording {
