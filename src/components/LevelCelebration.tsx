@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getTreeStage } from '../rules/levels';
 import { celebrationEnded } from '../store/feedback/slice';
-import { selectDoneQuestCounts } from '../store/quests/selectors';
+import { selectDoneQuestCounts } from '../store/quests/historySelectors';
 import { radii } from '../theme/spacing';
 import { MAX_FIXED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './common/AppText';

@@ -1,24 +1,7 @@
 import type { Achievement, AchievementMetric } from '../types/content';
-import type { Profile } from '../types/profile';
 import type { AchievementEarned } from '../types/progress';
-import type { Records } from '../types/records';
-import { getLevelProgress } from './levels';
-import { isQuestDone } from './questSets';
 
 type AchievementMetrics = Record<AchievementMetric, number>;
-
-export function computeAchievementMetrics(
-  profile: Pick<Profile, 'totalXp' | 'bestStreak'>,
-  rows: Pick<Records, 'dailyQuests' | 'techniqueSessions' | 'articleStates'>,
-): AchievementMetrics {
-  return {
-    quests: rows.dailyQuests.filter(isQuestDone).length,
-    streak: profile.bestStreak,
-    level: getLevelProgress(profile.totalXp).level,
-    sessions: rows.techniqueSessions.filter(session => session.completed).length,
-    articlesRead: rows.articleStates.filter(row => row.readAt !== null).length,
-  };
-}
 
 /** Returns a new row for each achievement whose threshold `metrics` meets for the first time. */
 export function findNewAchievements(

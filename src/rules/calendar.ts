@@ -1,10 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import type { LocalDate } from '../types/fields';
 import type { DailyQuest } from '../types/progress';
 import { parseLocalDate, toLocalDate } from './dates';
-import { isQuestDone } from './questSets';
+import { isQuestDone, listQuestsBetween } from './questSets';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -32,6 +33,10 @@ export function shiftMonth(monthStart: LocalDate, monthCount: number): LocalDate
   return toLocalDate(addMonths(parseLocalDate(monthStart), monthCount));
 }
 
+export function getMonthEnd(monthStart: LocalDate): LocalDate {
+  return toLocalDate(lastDayOfMonth(parseLocalDate(monthStart)));
+}
+
 function findActiveRuns(days: CalendarWeek['days'], activeDays: Set<number>): ActiveRun[] {
   const runs: ActiveRun[] = [];
   days.forEach((day, column) => {
@@ -50,10 +55,8 @@ function findActiveRuns(days: CalendarWeek['days'], activeDays: Set<number>): Ac
 
 /** A day is active if it has a done quest, which is also what counts for the streak. */
 export function createMonthCalendar(quests: DailyQuest[], monthStart: LocalDate) {
-  const nextMonthStart = shiftMonth(monthStart, 1);
   const activeDays = new Set(
-    quests
-      .filter(quest => quest.date >= monthStart && quest.date < nextMonthStart)
+    listQuestsBetween(quests, monthStart, getMonthEnd(monthStart))
       .filter(isQuestDone)
       .map(quest => getDayOfMonth(quest.date)),
   );

@@ -10,7 +10,8 @@ const GRACE_PERIOD_END_HOUR = 1;
 
 interface QuestContext {
   profile: Profile;
-  quests: DailyQuest[];
+  /** The rows that share the date of the quest being changed. */
+  setRows: DailyQuest[];
 }
 
 export interface QuestUpdate {
@@ -53,9 +54,9 @@ export function removeActiveDate(profile: Profile, date: LocalDate): Profile {
 export function applyCompletion(
   quest: DailyQuest,
   { xp, note, now }: { xp: number; note: string; now: Date },
-  { profile, quests }: QuestContext,
+  { profile, setRows }: QuestContext,
 ): QuestUpdate {
-  const updatedProfile = hasDoneQuest(quests, quest.date)
+  const updatedProfile = hasDoneQuest(setRows, quest.date)
     ? profile
     : addActiveDate(profile, quest.date, toLocalDate(now));
   return {
@@ -72,11 +73,11 @@ export function applyCompletion(
 
 /** Returns null unless `quest` is done and belongs to the set on screen. The note is kept. */
 export function applyUndo(quest: DailyQuest, context: QuestContext): QuestUpdate | null {
-  const { profile, quests } = context;
+  const { profile, setRows } = context;
   if (quest.status !== 'done' || quest.date !== profile.questSetDate) {
     return null;
   }
-  const otherQuests = quests.filter(({ id }) => id !== quest.id);
+  const otherQuests = setRows.filter(({ id }) => id !== quest.id);
   const updatedProfile = hasDoneQuest(otherQuests, quest.date)
     ? profile
     : removeActiveDate(profile, quest.date);

@@ -66,7 +66,7 @@ function createQuest(
 
 export function generateQuestSet(date: LocalDate, context: GenerationContext): DailyQuest[] {
   const { profile, quests, templates, createId } = context;
-  const history = summarizeOffers(quests, date);
+  const history = summarizeOffers(quests, date, templates);
   const random = createSeededRandom(`${date}:${profile.id}`);
   return chooseCategories(context).map((category, slot) =>
     createQuest(createId(), date, slot, chooseTemplate({ category, templates, history, random })),
@@ -98,7 +98,7 @@ export function applySwap(quest: DailyQuest, context: GenerationContext): SwapRe
     category: template.category,
     excludedSubtopic: template.subtopic,
     templates,
-    history: summarizeOffers(quests, quest.date),
+    history: summarizeOffers(quests, quest.date, templates),
     random: createSeededRandom(`${quest.date}:${profile.id}:swap`),
   });
   return {

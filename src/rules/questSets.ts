@@ -12,6 +12,11 @@ export function listVisibleQuests(quests: DailyQuest[], date: LocalDate): DailyQ
     .sort((first, second) => first.slot - second.slot);
 }
 
+/** Both dates are inclusive. */
+export function listQuestsBetween(quests: DailyQuest[], firstDate: LocalDate, lastDate: LocalDate) {
+  return quests.filter(quest => quest.date >= firstDate && quest.date <= lastDate);
+}
+
 export function isQuestDone(quest: DailyQuest): boolean {
   return quest.status === 'done';
 }
@@ -25,14 +30,24 @@ export interface DoneQuestCounts {
   byCategory: CategoryCounts;
 }
 
-export function countDoneQuests(quests: DailyQuest[], templates: TemplatesById): DoneQuestCounts {
+export const NO_DONE_QUESTS: DoneQuestCounts = {
+  total: 0,
+  byCategory: { physical: 0, mental: 0, emotional: 0, spiritual: 0 },
+};
+
+/** Returns `counts` increased by the done rows of `quests`. */
+export function addDoneQuests(
+  counts: DoneQuestCounts,
+  quests: DailyQuest[],
+  templates: TemplatesById,
+): DoneQuestCounts {
   const doneQuests = quests.filter(isQuestDone);
-  const byCategory = { physical: 0, mental: 0, emotional: 0, spiritual: 0 };
+  const byCategory = { ...counts.byCategory };
   for (const quest of doneQuests) {
     const template = templates.get(quest.templateId);
     if (template) {
       byCategory[template.category] += 1;
     }
   }
-  return { total: doneQuests.length, byCategory };
+  return { total: counts.total + doneQuests.length, byCategory };
 }

@@ -20,6 +20,19 @@ export function compareDescending(first: string, second: string): number {
   return first > second ? -1 : 1;
 }
 
+/** Returns the length of the longest prefix whose rows are identical in both arrays. */
+export function countCommonRows<Row>(first: Row[], second: Row[]): number {
+  if (first === second) {
+    return first.length;
+  }
+  const maxCount = Math.min(first.length, second.length);
+  let count = 0;
+  while (count < maxCount && first[count] === second[count]) {
+    count += 1;
+  }
+  return count;
+}
+
 /**
  * Replaces each row whose id is in `changedRows` at its index, and appends the other changes. It
  * searches from the end, where the rows that change usually are.
@@ -29,7 +42,7 @@ export function upsertRows<Row>(rows: Row[], changedRows: Row[], getRowId: GetRo
     return rows;
   }
   const remainingById = new Map(changedRows.map(row => [getRowId(row), row]));
-  const updatedRows = rows.slice();
+  const updatedRows = [...rows];
   for (let index = rows.length - 1; index >= 0 && remainingById.size > 0; index--) {
     const rowId = getRowId(rows[index]!);
     const changedRow = remainingById.get(rowId);
@@ -38,5 +51,6 @@ export function upsertRows<Row>(rows: Row[], changedRows: Row[], getRowId: GetRo
       remainingById.delete(rowId);
     }
   }
-  return updatedRows.concat([...remainingById.values()]);
+  remainingById.forEach(row => updatedRows.push(row));
+  return updatedRows;
 }

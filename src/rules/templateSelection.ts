@@ -3,7 +3,7 @@ import type { QuestTemplate } from '../types/content';
 import type { LocalDate } from '../types/fields';
 import type { DailyQuest } from '../types/progress';
 import { shiftDate } from './dates';
-import type { TemplatesById } from './questSets';
+import { listQuestsBetween, type TemplatesById } from './questSets';
 import { pickRandomItem, type Random } from './random';
 
 const REPEAT_WINDOW_DAYS = 7;
@@ -19,23 +19,48 @@ interface OfferHistory {
   prefersShortQuests: boolean;
 }
 
-export function summarizeOffers(quests: DailyQuest[], date: LocalDate): OfferHistory {
-  const windowStart = shiftDate(date, -REPEAT_WINDOW_DAYS);
+/** Scans from the end, and stops once every template has been found. */
+function findLastOffers(quests: DailyQuest[], templates: TemplatesById) {
+  const lastOffers: OfferHistory['lastOffers'] = new Map();
+  for (let rowIndex = quests.length - 1; rowIndex >= 0; rowIndex--) {
+    const { templateId, status } = quests[rowIndex]!;
+    if (!lastOffers.has(templateId) && templates.has(templateId)) {
+      lastOffers.set(templateId, { rowIndex, wasSwapped: status === 'swapped' });
+    }
+    if (lastOffers.size === templates.size) {
+      break;
+    }
+  }
+  return lastOffers;
+}
+
+/** True if fewer than `EASE_IN_SET_COUNT` sets exist beside the one dated `date`. */
+function isAmongFirstSets(quests: DailyQuest[], date: LocalDate): boolean {
+  const otherSetDates = new Set<LocalDate>();
+  for (const quest of quests) {
+    if (quest.date !== date) {
+      otherSetDates.add(quest.date);
+    }
+    if (otherSetDates.size === EASE_IN_SET_COUNT) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export function summarizeOffers(
+  quests: DailyQuest[],
+  date: LocalDate,
+  templates: TemplatesById,
+): OfferHistory {
   const absenceStart = shiftDate(date, -EASE_IN_ABSENCE_DAYS);
-  const recentQuests = quests.filter(quest => quest.date >= windowStart && quest.date <= date);
-  const otherSetDates = new Set(quests.map(quest => quest.date));
-  otherSetDates.delete(date);
+  const recentQuests = listQuestsBetween(quests, shiftDate(date, -REPEAT_WINDOW_DAYS), date);
   const wasAbsent = !recentQuests.some(quest => quest.date >= absenceStart && quest.date < date);
 
   return {
-    lastOffers: new Map(
-      quests.map((quest, rowIndex) => [
-        quest.templateId,
-        { rowIndex, wasSwapped: quest.status === 'swapped' },
-      ]),
-    ),
+    lastOffers: findLastOffers(quests, templates),
     recentTemplateIds: new Set(recentQuests.map(quest => quest.templateId)),
-    prefersShortQuests: otherSetDates.size < EASE_IN_SET_COUNT || wasAbsent,
+    prefersShortQuests: isAmongFirstSets(quests, date) || wasAbsent,
   };
 }
 

@@ -1,8 +1,9 @@
 import { ACHIEVEMENTS } from '../content/achievements';
-import { computeAchievementMetrics, findNewAchievements } from '../rules/achievements';
+import { findNewAchievements } from '../rules/achievements';
 import { getLevelProgress } from '../rules/levels';
 import type { ArticleState } from '../types/progress';
 import type { Records } from '../types/records';
+import { selectAchievementMetrics } from './achievements/selectors';
 import type { Rewards } from './events';
 import { selectProfile } from './profile/selectors';
 import type { RootState } from './types';
@@ -16,7 +17,7 @@ export function computeRewards(
   const nextState = { ...state, ...changes };
   const previousXp = selectProfile(state).totalXp;
   const profile = selectProfile(nextState);
-  const metrics = computeAchievementMetrics(profile, nextState);
+  const metrics = selectAchievementMetrics(nextState);
   return {
     xp: profile.totalXp - previousXp,
     reachedLevel: metrics.level > getLevelProgress(previousXp).level ? metrics.level : null,

@@ -8,6 +8,12 @@ function getOriginalRows<Row>(state: Row[]): Row[] {
   return original<Row[]>(state as Draft<Row[]>);
 }
 
+/** For rows with new ids. Unlike `upsertStateRows`, it does not search `state`. */
+export function appendStateRows<Row>(state: Row[], newRows: Row[]): Row[] {
+  const rows = getOriginalRows(state);
+  return newRows.length === 0 ? rows : freeze([...rows, ...newRows]);
+}
+
 export function upsertStateRows<Row>(state: Row[], changedRows: Row[], getRowId: GetRowId<Row>) {
   return freeze(upsertRows(getOriginalRows(state), changedRows, getRowId));
 }

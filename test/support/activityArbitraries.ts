@@ -10,7 +10,7 @@ export const dayOffsetArbitrary = fc.integer({ min: 0, max: 45 });
 
 const dateArbitrary = dayOffsetArbitrary.map(getDateAtOffset);
 
-const questArbitrary = fc.record({
+export const questArbitrary = fc.record({
   date: dateArbitrary,
   templateId: fc.constantFrom('removed-template', ...QUEST_TEMPLATES.map(({ id }) => id)),
   status: fc.constantFrom('done', 'pending', 'swapped'),

@@ -1,19 +1,35 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { ACHIEVEMENTS } from '../../content/achievements';
-import { computeAchievementMetrics, listAchievementStatuses } from '../../rules/achievements';
-import { selectActivityRows } from '../activity/selectors';
-import { selectProfile } from '../profile/selectors';
+import { listAchievementStatuses } from '../../rules/achievements';
+import { selectLevelProgress, selectProfile } from '../profile/selectors';
+import { selectDoneQuestCounts } from '../quests/historySelectors';
 import type { RootState } from '../types';
 
-const selectAchievementMetrics = createSelector(
+const selectCompletedSessionCount = createSelector(
+  [(state: RootState) => state.techniqueSessions],
+  sessions => sessions.filter(session => session.completed).length,
+);
+
+const selectReadArticleCount = createSelector(
+  [(state: RootState) => state.articleStates],
+  articleStates => articleStates.filter(row => row.readAt !== null).length,
+);
+
+export const selectAchievementMetrics = createSelector(
   [
-    (state: RootState) => selectProfile(state).totalXp,
+    (state: RootState) => selectDoneQuestCounts(state).total,
     (state: RootState) => selectProfile(state).bestStreak,
-    selectActivityRows,
-    (state: RootState) => state.articleStates,
+    (state: RootState) => selectLevelProgress(state).level,
+    selectCompletedSessionCount,
+    selectReadArticleCount,
   ],
-  (totalXp, bestStreak, rows, articleStates) =>
-    computeAchievementMetrics({ totalXp, bestStreak }, { ...rows, articleStates }),
+  (quests, streak, level, sessions, articlesRead) => ({
+    quests,
+    streak,
+    level,
+    sessions,
+    articlesRead,
+  }),
 );
 
 export const selectAchievementStatuses = createSelector(

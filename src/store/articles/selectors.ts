@@ -10,7 +10,7 @@ import {
 } from '../../rules/articleProgress';
 import type { Article, Topic } from '../../types/content';
 import { selectToday } from '../profile/selectors';
-import { selectDoneQuestCounts } from '../quests/selectors';
+import { selectDoneQuestCounts } from '../quests/historySelectors';
 import type { RootState } from '../types';
 
 function selectTopicArgument(_state: RootState, topic: Topic): Topic {

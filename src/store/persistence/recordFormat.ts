@@ -1,6 +1,6 @@
 import { freeze } from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
-import { upsertRows, type GetRowId } from '../../rules/rows';
+import { countCommonRows, upsertRows, type GetRowId } from '../../rules/rows';
 
 /** A compiled schema validates faster, but compiling costs more than checking a few rows. */
 const MIN_ROW_COUNT_TO_COMPILE = 100;
@@ -65,9 +65,10 @@ export function createCollectionFormat<Row>(
   }
 
   function createPatch(base: Row[], current: Row[]): RowPatch<Row> {
-    // Rows are immutable, so a row that is identical at its index is unchanged.
-    const baseRows = new Set(base.filter((row, index) => row !== current[index]));
-    const currentRows = current.filter((row, index) => row !== base[index]);
+    // Rows are immutable, so an identical row is unchanged.
+    const commonRowCount = countCommonRows(base, current);
+    const baseRows = new Set(base.slice(commonRowCount));
+    const currentRows = current.slice(commonRowCount);
     const currentIds = new Set(currentRows.map(getRowId));
     return {
       changedRows: currentRows.filter(row => !baseRows.has(row)),

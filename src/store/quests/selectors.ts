@@ -2,11 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { QUEST_TEMPLATES_BY_ID } from '../../content/quests';
 import { listWeekDates } from '../../rules/dates';
 import { isSwapAvailable } from '../../rules/questGeneration';
-import { countDoneQuests, hasDoneQuest, listVisibleQuests } from '../../rules/questSets';
+import { hasDoneQuest, listVisibleQuests } from '../../rules/questSets';
 import type { QuestTemplate } from '../../types/content';
 import type { DailyQuest } from '../../types/progress';
 import { selectProfile, selectQuestSetDate, selectToday } from '../profile/selectors';
 import type { RootState } from '../types';
+import { selectQuestsBetween } from './historySelectors';
 
 export interface QuestWithTemplate {
   quest: DailyQuest;
@@ -21,14 +22,11 @@ function joinTemplates(quests: DailyQuest[]): QuestWithTemplate[] {
   });
 }
 
-export function selectDailyQuests(state: RootState): DailyQuest[] {
-  return state.dailyQuests;
-}
-
 /** All rows of the set on screen, including a swapped one. */
-const selectSetRows = createSelector([selectDailyQuests, selectQuestSetDate], (quests, setDate) =>
-  quests.filter(quest => quest.date === setDate),
-);
+export function selectSetRows(state: RootState): DailyQuest[] {
+  const setDate = selectQuestSetDate(state);
+  return selectQuestsBetween(state, setDate, setDate);
+}
 
 export const selectQuestSet = createSelector(
   [selectSetRows, selectQuestSetDate],
@@ -39,9 +37,15 @@ export const selectPendingQuests = createSelector([selectQuestSet], questSet =>
   questSet.filter(({ quest }) => quest.status === 'pending'),
 );
 
+function selectQuestRow(state: RootState, questId: string): DailyQuest | undefined {
+  const hasId = (quest: DailyQuest) => quest.id === questId;
+  // A quest that was open at midnight is no longer in the set on screen.
+  return selectSetRows(state).find(hasId) ?? state.dailyQuests.find(hasId);
+}
+
 export const selectQuestById = createSelector(
-  [selectDailyQuests, (_state: RootState, questId: string) => questId],
-  (quests, questId) => joinTemplates(quests.filter(quest => quest.id === questId))[0],
+  [selectQuestRow],
+  quest => quest && joinTemplates([quest])[0],
 );
 
 export const selectIsSwapAvailable = createSelector(
@@ -49,20 +53,19 @@ export const selectIsSwapAvailable = createSelector(
   isSwapAvailable,
 );
 
-export const selectDoneQuestCounts = createSelector([selectDailyQuests], quests =>
-  countDoneQuests(quests, QUEST_TEMPLATES_BY_ID),
-);
+const selectWeekDates = createSelector([selectToday], listWeekDates);
+
+function selectWeekQuests(state: RootState): DailyQuest[] {
+  const weekDates = selectWeekDates(state);
+  return selectQuestsBetween(state, weekDates[0]!, weekDates.at(-1)!);
+}
 
 export const selectWeekActivity = createSelector(
-  [selectDailyQuests, selectToday],
-  (quests, today) => {
-    const weekDates = listWeekDates(today);
-    const [monday = today] = weekDates;
-    const weekQuests = quests.filter(quest => quest.date >= monday);
-    return weekDates.map(date => ({
+  [selectWeekDates, selectWeekQuests, selectToday],
+  (weekDates, weekQuests, today) =>
+    weekDates.map(date => ({
       date,
       isActive: hasDoneQuest(weekQuests, date),
       isToday: date === today,
-    }));
-  },
+    })),
 );

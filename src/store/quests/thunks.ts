@@ -5,7 +5,6 @@ import { applyDeviceDate } from '../../rules/dayTransition';
 import { MAX_NOTE_LENGTH, validateLength } from '../../rules/input';
 import { applyCompletion, applyUndo, isQuestExpired } from '../../rules/questCompletion';
 import { applySwap, generateQuestSet, type GenerationContext } from '../../rules/questGeneration';
-import { countDoneQuests } from '../../rules/questSets';
 import { getId, upsertRows } from '../../rules/rows';
 import { findNewUnlocks } from '../../rules/unlocks';
 import { createId } from '../createId';
@@ -13,7 +12,8 @@ import { dayChanged, questCompleted, questSwapped, questUndone } from '../events
 import { selectHasProfile, selectProfile } from '../profile/selectors';
 import { computeRewards } from '../rewards';
 import type { AppThunk, RootState } from '../types';
-import { selectQuestById } from './selectors';
+import { selectDoneQuestCounts, selectQuestsBetween } from './historySelectors';
+import { selectQuestById, selectSetRows } from './selectors';
 import { questNoteSaved } from './slice';
 
 function getRuleContext(state: RootState): GenerationContext {
@@ -34,12 +34,13 @@ export function refreshDay(): AppThunk {
     const context = getRuleContext(getState());
     const deviceDate = toLocalDate(new Date());
     const profile = applyDeviceDate(context.profile, context.quests, deviceDate);
-    const hasSet = context.quests.some(quest => quest.date === profile.questSetDate);
+    const setDate = profile.questSetDate;
+    const hasSet = selectQuestsBetween(getState(), setDate, setDate).length > 0;
     const hasDayChanged =
       profile.lastSeenDate !== context.profile.lastSeenDate ||
-      profile.questSetDate !== context.profile.questSetDate;
+      setDate !== context.profile.questSetDate;
     if (!hasSet || hasDayChanged) {
-      const newQuests = hasSet ? [] : generateQuestSet(profile.questSetDate, context);
+      const newQuests = hasSet ? [] : generateQuestSet(setDate, context);
       dispatch(dayChanged({ profile, newQuests }));
     }
   };
@@ -51,7 +52,7 @@ export function completeQuest(questId: string, note: string): AppThunk<Completio
   return (dispatch, getState) => {
     dispatch(refreshDay());
     const state = getState();
-    const context = getRuleContext(state);
+    const profile = selectProfile(state);
     const entry = selectQuestById(state, questId);
     const now = new Date();
     if (entry?.quest.status !== 'pending') {
@@ -60,13 +61,15 @@ export function completeQuest(questId: string, note: string): AppThunk<Completio
     if (validateLength(note, MAX_NOTE_LENGTH)) {
       return 'noteTooLong';
     }
-    if (isQuestExpired(entry.quest, context.profile, now)) {
+    if (isQuestExpired(entry.quest, profile, now)) {
       return 'expired';
     }
 
-    const update = applyCompletion(entry.quest, { xp: entry.template.xp, note, now }, context);
+    const { quest, template } = entry;
+    const setRows = selectQuestsBetween(state, quest.date, quest.date);
+    const update = applyCompletion(quest, { xp: template.xp, note, now }, { profile, setRows });
     const dailyQuests = upsertRows(state.dailyQuests, [update.quest], getId);
-    const doneCounts = countDoneQuests(dailyQuests, QUEST_TEMPLATES_BY_ID);
+    const doneCounts = selectDoneQuestCounts({ ...state, dailyQuests });
     const unlocks = findNewUnlocks(ARTICLES, state.articleStates, doneCounts, now);
     const rewards = computeRewards(state, { profile: update.profile, dailyQuests }, unlocks);
     dispatch(questCompleted({ ...update, rewards }));
@@ -77,8 +80,11 @@ export function completeQuest(questId: string, note: string): AppThunk<Completio
 export function undoQuest(questId: string): AppThunk {
   return (dispatch, getState) => {
     dispatch(refreshDay());
-    const entry = selectQuestById(getState(), questId);
-    const update = entry && applyUndo(entry.quest, getRuleContext(getState()));
+    const state = getState();
+    const entry = selectQuestById(state, questId);
+    const update =
+      entry &&
+      applyUndo(entry.quest, { profile: selectProfile(state), setRows: selectSetRows(state) });
     if (update) {
       dispatch(questUndone(update));
     }

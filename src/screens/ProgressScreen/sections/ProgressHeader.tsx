@@ -3,9 +3,9 @@ import { SettingsButton } from '../../../components/SettingsButton';
 import { useAppSelector } from '../../../hooks/store';
 import { formatDayAndMonth } from '../../../rules/dayLabels';
 import { formatCount } from '../../../rules/formatting';
-import { selectFirstActiveDate } from '../../../store/activity/selectors';
+import { selectFirstActiveDate } from '../../../store/quests/historySelectors';
 import { selectToday } from '../../../store/profile/selectors';
-import { selectDoneQuestCounts } from '../../../store/quests/selectors';
+import { selectDoneQuestCounts } from '../../../store/quests/historySelectors';
 
 export function ProgressHeader() {
   const today = useAppSelector(selectToday);

@@ -13,7 +13,7 @@ import {
   selectLevelProgress,
   selectProfile,
 } from '../../../store/profile/selectors';
-import { selectDoneQuestCounts } from '../../../store/quests/selectors';
+import { selectDoneQuestCounts } from '../../../store/quests/historySelectors';
 import { Statistic } from './Statistic';
 
 /** From six digits on, the three figures fit a small phone only in smaller type. */

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../hooks/store';
 import { formatInteger } from '../../../rules/formatting';
 import { getNextTreeStage, getTreeStage, TREE_STAGES } from '../../../rules/levels';
 import { selectLevelProgress, selectProfile } from '../../../store/profile/selectors';
-import { selectDoneQuestCounts } from '../../../store/quests/selectors';
+import { selectDoneQuestCounts } from '../../../store/quests/historySelectors';
 import { radii } from '../../../theme/spacing';
 import { BranchCounts } from './BranchCounts';
 import { SectionCard } from './SectionCard';

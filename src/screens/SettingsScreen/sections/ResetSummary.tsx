@@ -4,7 +4,7 @@ import { Icon } from '../../../components/common/Icon';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useAppSelector } from '../../../hooks/store';
 import { formatCount } from '../../../rules/formatting';
-import { selectDoneQuestCounts } from '../../../store/quests/selectors';
+import { selectDoneQuestCounts } from '../../../store/quests/historySelectors';
 import { radii } from '../../../theme/spacing';
 import type { IconName } from '../../../types/content';
 

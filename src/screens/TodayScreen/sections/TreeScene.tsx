@@ -4,7 +4,7 @@ import { GradientCircle } from '../../../components/tree/GradientCircle';
 import { Tree } from '../../../components/tree/Tree';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAppSelector } from '../../../hooks/store';
-import { selectDoneQuestCounts } from '../../../store/quests/selectors';
+import { selectDoneQuestCounts } from '../../../store/quests/historySelectors';
 import { sceneryColors } from '../../../theme/treeColors';
 
 const STARS_PATH =
