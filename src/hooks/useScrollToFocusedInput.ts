@@ -10,14 +10,14 @@ export function useScrollToFocusedInput(
   scrollViewRef: RefObject<ScrollView | null>,
   contentRef: RefObject<View | null>,
 ): void {
-  // A modal's input can be a descendant of the content, but it is measured relative to the modal.
-  const isModalOpen = useModalHost().activeModalId !== null;
+  const { getActiveModalId } = useModalHost();
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput();
       const content = contentRef.current;
-      if (input && content && !isModalOpen) {
+      // A modal's input can be a descendant of `content`, but is measured relative to the modal.
+      if (input && content && getActiveModalId() === null) {
         // The callback does not run for an input outside `content`.
         input.measureLayout(content, (_left, top) => {
           scrollViewRef.current?.scrollTo({ y: Math.max(0, top - LABEL_HEIGHT) });
@@ -25,5 +25,5 @@ export function useScrollToFocusedInput(
       }
     });
     return () => subscription.remove();
-  }, [scrollViewRef, contentRef, isModalOpen]);
+  }, [scrollViewRef, contentRef, getActiveModalId]);
 }

@@ -1,33 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, type PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Pressable } from 'react-native';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useModalHost } from '../../contexts/ModalHostContext';
-import { createThemedStyles } from '../../hooks/createThemedStyles';
-
-const ENTER_DURATION_MS = 180;
-const EXIT_DURATION_MS = 140;
-
-interface HostedModalProps extends PropsWithChildren {
-  accessibilityLabel: string;
-  position: 'bottom' | 'center';
-  isVisible: boolean;
-  onShow?(): void;
-  onClose(): void;
-}
+import { useEffect, useId } from 'react';
+import { useActiveModalId, useModalHost } from '../../contexts/ModalHostContext';
+import { AnimatedModal, type AnimatedModalProps } from './AnimatedModal';
 
 /** Presents `children` once no other modal is on screen. */
-export function HostedModal(props: HostedModalProps) {
-  const { accessibilityLabel, position, onClose, children } = props;
+export function HostedModal(props: Omit<AnimatedModalProps, 'onHide'>) {
   // A modal would otherwise cover a screen that opens above its own, such as Panic help.
   const isVisible = useIsFocused() && props.isVisible;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const slides = !useReducedMotion() && position === 'bottom';
   const modalId = useId();
-  const { activeModalId, acquire, release } = useModalHost();
+  const { acquire, release } = useModalHost();
+  const activeModalId = useActiveModalId();
 
   useEffect(() => {
     if (isVisible && activeModalId === null) {
@@ -39,40 +21,5 @@ export function HostedModal(props: HostedModalProps) {
   if (activeModalId !== modalId) {
     return null;
   }
-  return (
-    <Modal
-      aria-label={accessibilityLabel}
-      isVisible={isVisible}
-      onModalShow={() => props.onShow?.()}
-      onModalHide={() => release(modalId)}
-      onBackButtonPress={onClose}
-      customBackdrop={
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-      }
-      backdropOpacity={1}
-      animationIn={slides ? 'slideInUp' : 'fadeIn'}
-      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={ENTER_DURATION_MS}
-      animationOutTiming={EXIT_DURATION_MS}
-      backdropTransitionInTiming={ENTER_DURATION_MS}
-      backdropTransitionOutTiming={EXIT_DURATION_MS}
-      style={styles.modal}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.content, styles[position], { paddingTop: insets.top }]}
-      >
-        {children}
-      </KeyboardAvoidingView>
-    </Modal>
-  );
+  return <AnimatedModal {...props} isVisible={isVisible} onHide={() => release(modalId)} />;
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colors.scrim },
-  content: { flex: 1, pointerEvents: 'box-none' },
-  bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center' },
-}));

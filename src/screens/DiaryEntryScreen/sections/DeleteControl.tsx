@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
 import { IconButton } from '../../../components/common/IconButton';
-import { useModalHost } from '../../../contexts/ModalHostContext';
+import { useActiveModalId } from '../../../contexts/ModalHostContext';
 import { useAppDispatch } from '../../../hooks/store';
 import { entryDeleted } from '../../../store/diary/slice';
 
 export function DeleteControl({ entryId }: { entryId: string }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { activeModalId } = useModalHost();
+  const activeModalId = useActiveModalId();
   const [status, setStatus] = useState<'idle' | 'confirming' | 'deleted'>('idle');
 
   // On iOS the screen presents the dialog, so it must stay until the dialog is dismissed.
