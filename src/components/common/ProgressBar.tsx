@@ -1,9 +1,8 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useTheme } from '../../contexts/ThemeContext';
+import { AnimatedFill } from './AnimatedFill';
 import { GradientFill } from './GradientFill';
-
-const FILL_DURATION_MS = 600;
 
 interface ProgressBarProps {
   accessibilityLabel: string;
@@ -21,9 +20,17 @@ export function ProgressBar(props: ProgressBarProps) {
   const { height = 8, fillColor = colors.control, trackColor = colors.track } = props;
   const percent = Math.min(1, props.progress) * 100;
   const shape = { height, borderRadius: height / 2, overflow: 'hidden' } as const;
-  const fillWidth = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%`, { duration: FILL_DURATION_MS }),
-  }));
+  const fillStyle = [shape, { backgroundColor: fillColor }];
+  const gradient = props.fillGradient && (
+    <GradientFill colors={props.fillGradient} direction="horizontal" />
+  );
+
+  // The fill is a plain view until `progress` changes, so that a cold start needs no Reanimated.
+  const [initialPercent] = useState(percent);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (percent !== initialPercent && !hasChanged) {
+    setHasChanged(true);
+  }
 
   return (
     <View
@@ -35,9 +42,13 @@ export function ProgressBar(props: ProgressBarProps) {
       aria-valuenow={Math.round(percent)}
       style={[shape, { backgroundColor: trackColor }]}
     >
-      <Animated.View style={[shape, { backgroundColor: fillColor }, fillWidth]}>
-        {props.fillGradient && <GradientFill colors={props.fillGradient} direction="horizontal" />}
-      </Animated.View>
+      {hasChanged ? (
+        <AnimatedFill initialPercent={initialPercent} percent={percent} style={fillStyle}>
+          {gradient}
+        </AnimatedFill>
+      ) : (
+        <View style={[fillStyle, { width: `${percent}%` }]}>{gradient}</View>
+      )}
     </View>
   );
 }
