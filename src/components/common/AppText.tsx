@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Colors, ToneName } from '../../theme/colors';
@@ -12,7 +13,7 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText(props: AppTextProps) {
+export const AppText = memo(function AppTextView(props: AppTextProps) {
   const { variant = 'body', color = 'text', tone, weight, align, style, ...textProps } = props;
   const { colors, tones } = useTheme();
   return (
@@ -26,6 +27,6 @@ export function AppText(props: AppTextProps) {
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create(textStyles);

@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Colors, ToneName } from '../../theme/colors';
 import type { IconName } from '../../types/content';
@@ -12,8 +13,13 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or text carries the accessible name. */
-export function Icon({ name, size = 22, color = 'secondaryText', tone }: IconProps) {
+export const Icon = memo(function IconView({
+  name,
+  size = 22,
+  color = 'secondaryText',
+  tone,
+}: IconProps) {
   const { colors, tones } = useTheme();
   const iconColor = tone ? tones[tone].text : colors[color];
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={iconColor} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ToneName } from '../../theme/colors';
@@ -11,7 +12,12 @@ interface IconTileProps {
   shape?: 'rounded' | 'circle';
 }
 
-export function IconTile({ icon, tone = 'accent', size = 46, shape = 'rounded' }: IconTileProps) {
+export const IconTile = memo(function IconTileView({
+  icon,
+  tone = 'accent',
+  size = 46,
+  shape = 'rounded',
+}: IconTileProps) {
   const backgroundColor = useTheme().tones[tone].tint;
   const borderRadius = size * (shape === 'circle' ? 0.5 : 0.3);
   return (
@@ -19,7 +25,7 @@ export function IconTile({ icon, tone = 'accent', size = 46, shape = 'rounded' }
       <Icon name={icon} size={Math.round(size * 0.55)} tone={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

@@ -1,8 +1,8 @@
 import { G, Path } from 'react-native-svg';
 import { treeColors } from '../../theme/treeColors';
-import { CATEGORIES, type Category } from '../../types/category';
+import { CATEGORIES } from '../../types/category';
 import { barkStroke, Branch, BRANCH_LAYOUT } from './Branch';
-import { createBranchGeometry, createCloudPath } from './branchGeometry';
+import { createBranchGeometry, createCloudPath, type BranchFullness } from './branchGeometry';
 import { Face } from './Face';
 import { Bird } from './Ornaments';
 import { Roots } from './Roots';
@@ -17,14 +17,14 @@ const INNER_CROWN_PATH = createCloudPath({ x: 0, y: -103 }, { x: 66, y: 46 }, 13
 
 interface GrownTreeProps {
   shape: TreeShape;
-  getFullness(category: Category): number;
+  fullness: BranchFullness;
 }
 
-export function GrownTree({ shape, getFullness }: GrownTreeProps) {
+export function GrownTree({ shape, fullness }: GrownTreeProps) {
   const { zoom, trunkScale, features } = shape;
   const branches = CATEGORIES.map(category => ({
     category,
-    geometry: createBranchGeometry(BRANCH_LAYOUT[category].position, shape, getFullness(category)),
+    geometry: createBranchGeometry(BRANCH_LAYOUT[category].position, shape, fullness[category]),
   }));
 
   return (

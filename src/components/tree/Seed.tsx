@@ -1,7 +1,8 @@
 import { G, Path } from 'react-native-svg';
 import { treeColors } from '../../theme/treeColors';
-import { CATEGORIES, type Category } from '../../types/category';
+import { CATEGORIES } from '../../types/category';
 import { barkStroke, BRANCH_LAYOUT } from './Branch';
+import type { BranchFullness } from './branchGeometry';
 import { Face } from './Face';
 import { Leaves } from './Leaves';
 
@@ -47,13 +48,13 @@ export function Sprout() {
   );
 }
 
-export function Seedling({ getFullness }: { getFullness(category: Category): number }) {
+export function Seedling({ fullness }: { fullness: BranchFullness }) {
   return (
     <G transform="scale(1.75)">
       {CATEGORIES.map(category => {
         const { position, transform } = BRANCH_LAYOUT[category];
         const { path, tip } = SHOOTS[position];
-        const leaf = { ...tip, length: 12 + 10 * getFullness(category) };
+        const leaf = { ...tip, length: 12 + 10 * fullness[category] };
         return (
           <G key={category} transform={transform}>
             <Path d={path} strokeWidth={2.6} {...barkStroke} />

@@ -1,3 +1,4 @@
+import type { Category } from '../../types/category';
 import type { TreeShape } from './stageShapes';
 
 // The origin is the foot of the trunk and y points down. Branches are defined for the right side.
@@ -21,6 +22,9 @@ interface QuadraticCurve {
   control: Point;
   end: Point;
 }
+
+/** From 0 to 1 for the branch of each category. */
+export type BranchFullness = Record<Category, number>;
 
 export type BranchPosition = 'lower' | 'upper';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { TouchableCard } from '../../../components/common/Card';
@@ -10,7 +11,7 @@ import { CATEGORY_LABELS } from '../../../content/categories';
 import { formatCount } from '../../../rules/formatting';
 import type { QuestWithTemplate } from '../../../store/quests/selectors';
 
-export function QuestCard({ quest, template }: QuestWithTemplate) {
+export const QuestCard = memo(function QuestCardView({ quest, template }: QuestWithTemplate) {
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
   const { title, category, minutes } = template;
@@ -50,7 +51,7 @@ export function QuestCard({ quest, template }: QuestWithTemplate) {
       )}
     </TouchableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { minHeight: 68, flexDirection: 'row', alignItems: 'center', padding: 11 },

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -6,6 +7,32 @@ import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useAppSelector } from '../../../hooks/store';
 import { parseLocalDate } from '../../../rules/dates';
 import { selectWeekActivity } from '../../../store/quests/selectors';
+import type { LocalDate } from '../../../types/fields';
+
+interface WeekDayProps {
+  date: LocalDate;
+  isActive: boolean;
+  isToday: boolean;
+}
+
+const WeekDay = memo(function WeekDayView({ date, isActive, isToday }: WeekDayProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.day}>
+      <View style={[styles.marker, isActive && styles.active, isToday && styles.today]}>
+        {isActive && <Icon name="fire" size={16} color="flame" />}
+      </View>
+      <AppText
+        variant="caption"
+        weight={isToday ? 'bold' : 'medium'}
+        color={isToday ? 'text' : 'secondaryText'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {format(parseLocalDate(date), 'EEE')}
+      </AppText>
+    </View>
+  );
+});
 
 export function WeekStrip() {
   const styles = useStyles();
@@ -17,20 +44,8 @@ export function WeekStrip() {
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.strip}>
-      {days.map(({ date, isActive, isToday }) => (
-        <View key={date} style={styles.day}>
-          <View style={[styles.marker, isActive && styles.active, isToday && styles.today]}>
-            {isActive && <Icon name="fire" size={16} color="flame" />}
-          </View>
-          <AppText
-            variant="caption"
-            weight={isToday ? 'bold' : 'medium'}
-            color={isToday ? 'text' : 'secondaryText'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {format(parseLocalDate(date), 'EEE')}
-          </AppText>
-        </View>
+      {days.map(day => (
+        <WeekDay key={day.date} {...day} />
       ))}
     </View>
   );
