@@ -12,7 +12,7 @@ interface SearchText {
   compact: string;
 }
 
-/** Entries are immutable, so each is normalised once, on the first search that reads it. */
+/** Entries are immutable, so each is normalised once. */
 const searchTexts = new WeakMap<DiaryEntry, SearchText>();
 
 function getSearchText(entry: DiaryEntry): SearchText {
@@ -25,6 +25,11 @@ function getSearchText(entry: DiaryEntry): SearchText {
     searchTexts.set(entry, searchText);
   }
   return searchText;
+}
+
+/** Normalises `entries` ahead of a search. */
+export function indexEntries(entries: DiaryEntry[]): void {
+  entries.forEach(getSearchText);
 }
 
 function containsTerm(entry: DiaryEntry, term: string): boolean {

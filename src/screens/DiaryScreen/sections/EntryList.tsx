@@ -14,6 +14,7 @@ import {
   SCREEN_PADDING,
 } from '../../../theme/spacing';
 import type { DiaryEntry } from '../../../types/diary';
+import { useSearchIndexing } from '../hooks/useSearchIndexing';
 import { EntryCard } from './EntryCard';
 import { SummaryCard } from './SummaryCard';
 
@@ -37,6 +38,7 @@ export function EntryList({ entries, draftCard }: EntryListProps) {
   const resultText =
     deferredQuery === '' ? null : `${formatCount(matches.length, 'entry', 'entries')} found`;
   useAnnouncement(resultText);
+  useSearchIndexing(entries);
 
   // Neither a search nor the scroll position may hide an entry that was just added.
   useEffect(() => {
