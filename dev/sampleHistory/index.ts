@@ -9,22 +9,25 @@ const HISTORY_SIZES = new Map([
   ['ten-years', { dayCount: 3650, sessionCount: 5000, diaryEntryCount: 3000, taskCount: 1000 }],
 ]);
 
-/** Writes a history that ends yesterday. */
-export async function storeSampleHistory(storage: KeyValueStorage, historyName: string) {
+/** Returns a history that ends yesterday. `seed` picks its quests and techniques. */
+export function createSampleRecords(historyName: string, seed = '') {
   const size = HISTORY_SIZES.get(historyName);
   if (!size) {
     const knownNames = [...HISTORY_SIZES.keys()].join(', ');
     throw new Error(`Unknown historyName "${historyName}": expected one of ${knownNames}`);
   }
-  const { profile, ...progressRows } = createSampleProgress(size.dayCount, size.sessionCount);
-  const records = {
+  const { profile, ...progressRows } = createSampleProgress(size.dayCount, size.sessionCount, seed);
+  return {
     ...progressRows,
     diaryEntries: createSampleDiaryEntries(size.diaryEntryCount, size.dayCount),
     taskItems: createSampleTasks(size.taskCount, size.dayCount),
     // Written last, because its presence marks the history as complete.
     profile,
   };
-  for (const [name, data] of Object.entries(records)) {
+}
+
+export async function storeSampleHistory(storage: KeyValueStorage, historyName: string) {
+  for (const [name, data] of Object.entries(createSampleRecords(historyName))) {
     await writeEnvelope(storage, name, data);
   }
 }

@@ -20,8 +20,8 @@ const NOTES = [
   'Did this on the bus. Want to come back to it.',
 ];
 
-function createSampleQuests(dayCount: number): DailyQuest[] {
-  const random = createSeededRandom('quests');
+function createSampleQuests(dayCount: number, seed: string): DailyQuest[] {
+  const random = createSeededRandom(`quests${seed}`);
   const templatesBySlot = CATEGORIES.map(category =>
     QUEST_TEMPLATES.filter(template => template.category === category),
   );
@@ -40,8 +40,12 @@ function createSampleQuests(dayCount: number): DailyQuest[] {
   });
 }
 
-function createSampleSessions(sessionCount: number, dayCount: number): TechniqueSession[] {
-  const random = createSeededRandom('sessions');
+function createSampleSessions(
+  sessionCount: number,
+  dayCount: number,
+  seed: string,
+): TechniqueSession[] {
+  const random = createSeededRandom(`sessions${seed}`);
   return createTimeline(sessionCount, dayCount).map(({ id, date, timestamp }) => {
     const technique = pickRandomItem(TECHNIQUES, random);
     return {
@@ -69,9 +73,9 @@ function createSampleArticleStates(quests: DailyQuest[]): ArticleState[] {
   });
 }
 
-export function createSampleProgress(dayCount: number, sessionCount: number) {
-  const dailyQuests = createSampleQuests(dayCount);
-  const techniqueSessions = createSampleSessions(sessionCount, dayCount);
+export function createSampleProgress(dayCount: number, sessionCount: number, seed: string) {
+  const dailyQuests = createSampleQuests(dayCount, seed);
+  const techniqueSessions = createSampleSessions(sessionCount, dayCount, seed);
   const endTime = new Date(dailyQuests.at(-1)!.completedAt!);
   const profile = rebuildProfile('sample', endTime, { dailyQuests, techniqueSessions });
   const articleStates = createSampleArticleStates(dailyQuests);

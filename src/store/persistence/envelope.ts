@@ -39,9 +39,13 @@ export async function readEnvelope(storage: KeyValueStorage, name: string): Prom
   return { status: 'present', text, data: envelope?.data };
 }
 
+export function serializeEnvelope(data: unknown): string {
+  return JSON.stringify({ version: FORMAT_VERSION, data });
+}
+
 /** Removes the key if `data` is null. */
 export function writeEnvelope(storage: KeyValueStorage, name: string, data: unknown) {
   return data === null
     ? storage.remove(KEY_PREFIX + name)
-    : storage.set(KEY_PREFIX + name, JSON.stringify({ version: FORMAT_VERSION, data }));
+    : storage.set(KEY_PREFIX + name, serializeEnvelope(data));
 }
