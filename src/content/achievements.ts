@@ -1,4 +1,4 @@
 import type { Achievement } from '../types/content';
-import achievements from './achievements.json';
+import achievements from './achievementCatalogue.json';
 
 export const ACHIEVEMENTS = achievements as Achievement[];

@@ -1,5 +1,5 @@
 import type { Technique } from '../types/content';
-import techniques from './techniques.json';
+import techniques from './techniqueCatalogue.json';
 
 export const TECHNIQUES = techniques as Technique[];
 
