@@ -1,30 +1,32 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { getTreeStage } from '../rules/levels';
 import { celebrationEnded } from '../store/feedback/slice';
 import { selectDoneQuestCounts } from '../store/quests/selectors';
 import { radii } from '../theme/spacing';
 import { MAX_FIXED_FONT_SCALE } from '../theme/typography';
+import { getCelebrationTexts } from './celebrationTexts';
 import { AppText } from './common/AppText';
 import { GradientFill } from './common/GradientFill';
 import { useTheme } from '../contexts/ThemeContext';
 import { TreeDisc } from './tree/TreeDisc';
 
 const CELEBRATION_DURATION_MS = 2600;
+const MAX_TREE_SIZE = 150;
+/** The tree's fraction of the window height at a font scale of 1. A toast must fit above it. */
+const TREE_HEIGHT_RATIO = 0.18;
 
-function CelebrationCard({ level }: { level: number }) {
+/** Shows a new level briefly. Touches pass through it, and the reward's toast announces it. */
+export function LevelCelebration({ level }: { level: number }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { gradients } = useTheme();
   const { byCategory } = useAppSelector(selectDoneQuestCounts);
-  const stage = getTreeStage(level);
-  const title = `You reached level ${level}`;
-  const message = stage.firstLevel === level ? `New stage: ${stage.name}` : 'Your tree is growing';
-  useAnnouncement(`${title}. ${message}`);
+  const { height, fontScale } = useWindowDimensions();
+  const treeSize = Math.min(MAX_TREE_SIZE, Math.round((height * TREE_HEIGHT_RATIO) / fontScale));
+  const { title, message } = getCelebrationTexts(level);
 
   useEffect(() => {
     const timer = setTimeout(() => dispatch(celebrationEnded()), CELEBRATION_DURATION_MS);
@@ -32,10 +34,10 @@ function CelebrationCard({ level }: { level: number }) {
   }, [dispatch]);
 
   return (
-    <View testID="level-celebration" style={styles.overlay}>
+    <View testID="level-celebration" style={styles.area}>
       <Animated.View entering={ZoomIn} style={styles.card}>
         <GradientFill colors={gradients.signature} />
-        <TreeDisc size={150} level={level} questCounts={byCategory} />
+        <TreeDisc size={treeSize} level={level} questCounts={byCategory} />
         <AppText
           variant="figure"
           color="onGradient"
@@ -53,27 +55,15 @@ function CelebrationCard({ level }: { level: number }) {
   );
 }
 
-/** Shows a new level briefly. Touches pass through it. */
-export function LevelCelebration() {
-  const level = useAppSelector(state => state.feedback.celebratedLevel);
-  return level === null ? null : <CelebrationCard key={level} level={level} />;
-}
-
 const useStyles = createThemedStyles(({ shadows }) => ({
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: 24,
-    pointerEvents: 'none',
-  },
+  area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   card: {
     alignItems: 'center',
-    padding: 28,
+    paddingHorizontal: 28,
+    paddingVertical: 20,
     borderRadius: radii.dialog,
     overflow: 'hidden',
     boxShadow: shadows.floating,
   },
-  title: { marginTop: 16 },
+  title: { marginTop: 12 },
 }));

@@ -1,31 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { toastDismissed, type ToastAction } from '../store/feedback/slice';
-import { contentColumn, SCREEN_PADDING } from '../theme/spacing';
+import { useAppDispatch } from '../hooks/store';
+import { toastDismissed, type Toast, type ToastAction } from '../store/feedback/slice';
+import { contentColumn } from '../theme/spacing';
 import { ToastCard } from './common/ToastCard';
+import { useToastAnnouncement } from './useToastAnnouncement';
+import { useToastTimeout } from './useToastTimeout';
 
-const SHORT_DURATION_MS = 3000;
-/** For a toast with an action. */
-const LONG_DURATION_MS = 6000;
+interface ToastHostProps {
+  toast: Toast;
+  /** Announced together with `toast`. */
+  celebratedLevel: number | null;
+}
 
-export function ToastHost() {
+export function ToastHost({ toast, celebratedLevel }: ToastHostProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const toast = useAppSelector(state => state.feedback.toast);
-
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    const durationMs = toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => dispatch(toastDismissed()), durationMs);
-    return () => clearTimeout(timer);
-  }, [toast, dispatch]);
+  useToastTimeout(toast);
+  useToastAnnouncement(toast, celebratedLevel);
 
   function runAction(action: ToastAction) {
     dispatch(toastDismissed());
@@ -36,27 +29,13 @@ export function ToastHost() {
     }
   }
 
-  if (!toast) {
-    return null;
-  }
   return (
-    <View style={[styles.host, { top: insets.top + 8 }]}>
-      <Animated.View entering={FadeInUp} style={contentColumn}>
-        <ToastCard
-          toast={toast}
-          onAction={runAction}
-          onDismiss={() => dispatch(toastDismissed())}
-        />
-      </Animated.View>
-    </View>
+    <Animated.View entering={FadeInUp} style={styles.host}>
+      <ToastCard toast={toast} onAction={runAction} onDismiss={() => dispatch(toastDismissed())} />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: SCREEN_PADDING,
-    right: SCREEN_PADDING,
-    pointerEvents: 'box-none',
-  },
+  host: { ...contentColumn, flexShrink: 1 },
 });

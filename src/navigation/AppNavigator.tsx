@@ -4,8 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { LevelCelebration } from '../components/LevelCelebration';
-import { ToastHost } from '../components/ToastHost';
+import { FeedbackOverlay } from '../components/FeedbackOverlay';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import type { RootStackParamList } from '../types/navigation';
@@ -39,8 +38,7 @@ export function AppNavigator() {
       documentTitle={{ enabled: false }}
     >
       <RootStack />
-      <LevelCelebration />
-      <ToastHost />
+      <FeedbackOverlay />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,9 @@
 import { findLayoutProblems } from './support/findLayoutProblems';
-import { expect, getVisible, openWithRecords, test } from './support/fixtures';
+import { completeQuest, expect, getVisible, openWithRecords, test } from './support/fixtures';
 import { emulateFontScale } from './support/fontScale';
 import { WALKS } from './support/screenStates';
+import { disableAutoDismiss } from './support/screenStates/actions';
+import { OVERFULL_RECORDS } from './support/screenStates/storedRecords';
 import { collectProblems, getTestFunction } from './support/screenStates/walkStates';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -42,6 +44,21 @@ for (const fontScale of [1, 2]) {
     await expect(page.getByText(/^Chest pain/)).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('at 200% the level celebration fits between a long toast and Panic help', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await emulateFontScale(page, 2);
+  await openWithRecords(page, OVERFULL_RECORDS);
+  await disableAutoDismiss()(page);
+  await completeQuest(page, 1);
+
+  const toast = await getVisible(page, 'toast').boundingBox();
+  const celebration = await getVisible(page, 'level-celebration').boundingBox();
+  const panicButton = await getVisible(page, 'panic-help').boundingBox();
+  expect(celebration.y).toBeGreaterThan(toast.y + toast.height);
+  expect(celebration.y + celebration.height).toBeLessThan(panicButton.y);
+});
 
 test('at 200% a quest title doubles and a tab label stops at its limit', async ({ page }) => {
   await emulateFontScale(page, 2);

@@ -28,9 +28,12 @@ describe('completing a 5-minute quest', () => {
     expect(screen.getByTestId('toast')).toHaveTextContent(/\+20 XP/);
   });
 
-  test('announces the reward to a screen reader', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  test('announces the reward to a screen reader', async () => {
+    await advanceTime(1000);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       expect.stringContaining('+20 XP'),
+      { queue: true },
     );
   });
 

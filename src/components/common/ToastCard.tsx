@@ -1,10 +1,8 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Toast, ToastAction } from '../../store/feedback/slice';
 import { radii } from '../../theme/spacing';
-import { MAX_FIXED_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -17,11 +15,7 @@ const APPEARANCES = {
   error: { tone: 'danger', icon: 'alert-circle' },
 } as const;
 
-const TITLE_PROPS = {
-  variant: 'label',
-  weight: 'bold',
-  maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
-} as const;
+const TITLE_PROPS = { variant: 'label', weight: 'bold' } as const;
 
 interface ToastCardProps {
   toast: Toast;
@@ -36,7 +30,6 @@ export function ToastCard({ toast, onAction, onDismiss }: ToastCardProps) {
   const { tone, icon } = APPEARANCES[toast.tone];
   const { fill, tint } = useTheme().tones[tone];
   const spokenText = [message, ...details].join('. ');
-  useAnnouncement(spokenText);
 
   return (
     <View
@@ -44,30 +37,32 @@ export function ToastCard({ toast, onAction, onDismiss }: ToastCardProps) {
       role="alert"
       style={[styles.toast, { backgroundColor: tint, borderLeftColor: fill }]}
     >
-      <Touchable
-        accessibilityLabel={action ? `${spokenText}. ${action.label}` : spokenText}
-        onPress={() => (action ? onAction(action) : onDismiss())}
-        style={styles.body}
-      >
-        {!isTextLarge && <Icon name={icon} size={20} tone={tone} />}
-        <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <AppText {...TITLE_PROPS} style={styles.texts}>
-              {message}
-            </AppText>
-            {action && (
-              <AppText {...TITLE_PROPS} tone={tone}>
-                {action.label}
+      <ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar>
+        <Touchable
+          accessibilityLabel={action ? `${spokenText}. ${action.label}` : spokenText}
+          onPress={() => (action ? onAction(action) : onDismiss())}
+          style={styles.body}
+        >
+          {!isTextLarge && <Icon name={icon} size={20} tone={tone} />}
+          <View style={styles.texts}>
+            <View style={styles.titleRow}>
+              <AppText {...TITLE_PROPS} style={styles.message}>
+                {message}
               </AppText>
-            )}
+              {action && (
+                <AppText {...TITLE_PROPS} tone={tone} style={styles.actionLabel}>
+                  {action.label}
+                </AppText>
+              )}
+            </View>
+            {details.map((line, index) => (
+              <AppText key={index} variant="small">
+                {line}
+              </AppText>
+            ))}
           </View>
-          {details.map((line, index) => (
-            <AppText key={index} variant="small" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-              {line}
-            </AppText>
-          ))}
-        </View>
-      </Touchable>
+        </Touchable>
+      </ScrollView>
       <IconButton icon="close" accessibilityLabel="Dismiss message" onPress={onDismiss} />
     </View>
   );
@@ -75,6 +70,7 @@ export function ToastCard({ toast, onAction, onDismiss }: ToastCardProps) {
 
 const useStyles = createThemedStyles(({ shadows }) => ({
   toast: {
+    flexShrink: 1,
     flexDirection: 'row',
     borderLeftWidth: 4,
     borderRadius: radii.block,
@@ -87,6 +83,8 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     paddingLeft: 12,
     paddingVertical: 12,
   },
-  texts: { flex: 1 },
-  titleRow: { flexDirection: 'row', gap: 8 },
+  texts: { flex: 1, gap: 3 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  message: { flexGrow: 1, flexShrink: 1 },
+  actionLabel: { textDecorationLine: 'underline' },
 }));
