@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 export function NewBadge({ style }: { style?: StyleProp<ViewStyle> }) {
   return (
     <View style={[useStyles().badge, style]}>
-      <AppText variant="caption" weight="bold" color="onControl" maxFontSizeMultiplier={1.5}>
+      <AppText variant="caption" weight="bold" color="onControl">
         New
       </AppText>
     </View>

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { NewBadge } from '../../../components/articles/NewBadge';
 import { TopicRing } from '../../../components/articles/TopicRing';
 import { AppText } from '../../../components/common/AppText';
+import { TouchableCard } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { TOPIC_DETAILS } from '../../../content/topics';
 import { useAppSelector } from '../../../hooks/store';
 import type { TopicSummary } from '../../../rules/articleProgress';
@@ -25,6 +27,7 @@ function describeNextStep(summary: TopicSummary): { icon: IconName; text: string
 
 export const TopicNode = memo(({ topic, side }: { topic: Topic; side: Side }) => {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const summary = useAppSelector(state => selectTopicSummary(state, topic));
   const { counts, hasNewArticle } = summary;
   const { label, tone } = TOPIC_DETAILS[topic];
@@ -32,22 +35,25 @@ export const TopicNode = memo(({ topic, side }: { topic: Topic; side: Side }) =>
   const openText = `${counts.open} of ${counts.total} open`;
   const readText = `${counts.read} read`;
   const spokenName = hasNewArticle ? `${label}, new article` : label;
-  const align = side === 'right' ? 'right' : undefined;
+  // Large labels need the full width, so they go below the ring, on a card that covers the trail.
+  const Container = isTextLarge ? TouchableCard : Touchable;
+  const isMirrored = side === 'right' && !isTextLarge;
+  const align = isMirrored ? 'right' : undefined;
+  const badgePosition = isTextLarge ? { top: 16, right: 16 } : { top: -3, [side]: -8 };
 
   return (
-    <Touchable
+    <Container
       testID={`topic-${topic}`}
       accessibilityLabel={`${spokenName}, ${openText}, ${readText}. ${nextStep.text}`}
       onPress={() => navigation.navigate('Topic', { topic })}
-      style={[styles.node, side === 'right' && styles.mirroredNode]}
+      style={[isTextLarge ? styles.card : styles.node, isMirrored && styles.mirroredNode]}
     >
       <TopicRing topic={topic} counts={counts} />
-      <View style={styles.labels}>
-        {/* Above this multiplier "management" breaks mid-word on a 320 dp screen. */}
-        <AppText variant="heading" align={align} maxFontSizeMultiplier={1.7}>
+      <View style={!isTextLarge && styles.labels}>
+        <AppText variant="heading" align={align}>
           {label}
         </AppText>
-        <View style={[styles.counts, side === 'right' && styles.mirroredCounts]}>
+        <View style={[styles.counts, isMirrored && styles.mirroredCounts]}>
           <AppText variant="small" weight="semiBold" tone={tone}>
             {`${openText} ·`}
           </AppText>
@@ -60,16 +66,17 @@ export const TopicNode = memo(({ topic, side }: { topic: Topic; side: Side }) =>
           {` ${nextStep.text}`}
         </AppText>
       </View>
-      {hasNewArticle && <NewBadge style={[styles.badge, { [side]: -8 }]} />}
-    </Touchable>
+      {hasNewArticle && <NewBadge style={[styles.badge, badgePosition]} />}
+    </Container>
   );
 });
 
 const styles = StyleSheet.create({
   node: { flexShrink: 1, flexDirection: 'row', gap: 14 },
+  card: { width: '100%', gap: 8 },
   mirroredNode: { flexDirection: 'row-reverse' },
   labels: { flexShrink: 1, gap: 2, paddingVertical: 11 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   mirroredCounts: { justifyContent: 'flex-end' },
-  badge: { position: 'absolute', top: -3 },
+  badge: { position: 'absolute' },
 });

@@ -1,16 +1,15 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, type TextProps } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { parseLocalDate } from '../../../rules/dates';
 import type { XpBar } from '../../../rules/xpChart';
 import type { LocalDate } from '../../../types/fields';
 
-/** A label has only the width of one column, so its growth is capped. */
-export const chartTextProps = {
-  variant: 'caption',
-  color: 'secondaryText',
-  maxFontSizeMultiplier: 1.25,
-} as const;
+export const chartTextProps = { variant: 'caption', color: 'secondaryText' } as const;
+
+/** The width of the longest weekday label, "Today", at a font scale of 1. */
+export const WEEKDAY_LABEL_WIDTH = 36;
 
 interface AxisProps {
   bars: XpBar[];
@@ -23,7 +22,7 @@ interface AxisLabelProps extends Pick<TextProps, 'style'> {
   pattern: string;
 }
 
-function AxisLabel({ date, today, pattern, style }: AxisLabelProps) {
+export function AxisLabel({ date, today, pattern, style }: AxisLabelProps) {
   const textProps = { ...chartTextProps, numberOfLines: 1, adjustsFontSizeToFit: true, style };
   return date === today ? (
     <AppText {...textProps} weight="bold" color="accentText">
@@ -41,9 +40,10 @@ export function WeekdayAxis({ bars, today }: AxisProps) {
   ));
 }
 
-/** Labels the first, middle and last bars with their dates. */
+/** Labels the first and last bars with their dates, and the middle one unless text is large. */
 export function DateAxis({ bars, today }: AxisProps) {
-  const labelledIndices = [0, Math.floor(bars.length / 2), bars.length - 1];
+  const middleIndices = useIsTextLarge() ? [] : [Math.floor(bars.length / 2)];
+  const labelledIndices = [0, ...middleIndices, bars.length - 1];
   return bars
     .filter((_, index) => labelledIndices.includes(index))
     .map(({ date }) => <AxisLabel key={date} date={date} today={today} pattern="d MMM" />);

@@ -43,8 +43,8 @@ export function PeriodPills({ value, onChange }: PeriodPillsProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { flexDirection: 'row', gap: 4 },
-  target: { justifyContent: 'center' },
+  group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  target: { justifyContent: 'center', paddingVertical: 6 },
   pill: {
     paddingHorizontal: 9,
     paddingVertical: 5,

@@ -2,7 +2,7 @@ import { XP_SERIES, type XpBar, type XpSeries } from '../../../rules/xpChart';
 
 const MAX_BAR_WIDTH = 18;
 const BAR_WIDTH_RATIO = 0.66;
-const SEGMENT_GAP = 1.5;
+export const SEGMENT_GAP = 1.5;
 
 interface PlotLayout {
   width: number;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
+import { useIsTextLarge } from '../../../components/common/useIsTextLarge';
 import { useAppSelector } from '../../../hooks/store';
 import { getDayOfMonth, getMonthStart, shiftMonth } from '../../../rules/calendar';
 import { parseLocalDate } from '../../../rules/dates';
@@ -10,6 +11,7 @@ import { formatCount } from '../../../rules/formatting';
 import { selectFirstActiveDate, selectMonthCalendar } from '../../../store/activity/selectors';
 import { selectQuestSetDate, selectToday } from '../../../store/profile/selectors';
 import type { LocalDate } from '../../../types/fields';
+import { ActiveDayList } from './ActiveDayList';
 import { MonthGrid } from './MonthGrid';
 import { SectionCard } from './SectionCard';
 
@@ -18,6 +20,7 @@ function formatMonth(monthStart: LocalDate): string {
 }
 
 export function CalendarCard() {
+  const isTextLarge = useIsTextLarge();
   const today = useAppSelector(selectToday);
   const firstDate = useAppSelector(selectFirstActiveDate) ?? today;
   const lastDate = useAppSelector(selectQuestSetDate);
@@ -25,6 +28,7 @@ export function CalendarCard() {
   const monthStart = shiftMonth(getMonthStart(today), monthOffset);
   const { weeks, activeDays } = useAppSelector(state => selectMonthCalendar(state, monthStart));
   const title = formatMonth(monthStart);
+  const activeDaysLabel = `Active days in ${title}: ${activeDays.join(', ') || 'none'}`;
   const isFirstMonth = monthStart <= getMonthStart(firstDate);
   const isLastMonth = monthStart >= getMonthStart(lastDate);
 
@@ -54,12 +58,20 @@ export function CalendarCard() {
 
   return (
     <SectionCard title={title} control={monthButtons}>
-      <MonthGrid
-        accessibilityLabel={`Active days in ${title}: ${activeDays.join(', ') || 'none'}`}
-        weeks={weeks}
-        activeDays={activeDays}
-        currentDay={monthOffset === 0 ? getDayOfMonth(today) : undefined}
-      />
+      {isTextLarge ? (
+        <ActiveDayList
+          accessibilityLabel={activeDaysLabel}
+          monthStart={monthStart}
+          activeDays={activeDays}
+        />
+      ) : (
+        <MonthGrid
+          accessibilityLabel={activeDaysLabel}
+          weeks={weeks}
+          activeDays={activeDays}
+          currentDay={monthOffset === 0 ? getDayOfMonth(today) : undefined}
+        />
+      )}
       <AppText variant="small" color="secondaryText">
         {activeDays.length > 0
           ? `${formatCount(activeDays.length, 'active day')}. One quest is enough to count.`

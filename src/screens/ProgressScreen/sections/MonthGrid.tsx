@@ -1,12 +1,14 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { DAYS_PER_WEEK, type ActiveRun, type CalendarWeek } from '../../../rules/calendar';
+import { radii } from '../../../theme/spacing';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-/** Seven columns must fit the narrowest phone. */
-const cellTextProps = { align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+/** The diameter of today's marker at a font scale of 1. */
+const MARKER_SIZE = 28;
+const MARKER_MARGIN = 4;
 
 interface MonthGridProps {
   accessibilityLabel: string;
@@ -26,19 +28,22 @@ function getRunBounds({ firstColumn, dayCount }: ActiveRun) {
 
 export function MonthGrid({ accessibilityLabel, weeks, activeDays, currentDay }: MonthGridProps) {
   const styles = useStyles();
+  const markerSize = MARKER_SIZE * useWindowDimensions().fontScale;
 
   function renderDay(day: number | null, column: number) {
     const isActive = day !== null && activeDays.includes(day);
     const isToday = day === currentDay;
     return (
-      <View key={column} style={styles.cell}>
-        {isToday && <View style={styles.todayMarker} />}
+      <View key={column} style={[styles.cell, { height: markerSize + 2 * MARKER_MARGIN }]}>
+        {isToday && (
+          <View style={[styles.todayMarker, { width: markerSize, height: markerSize }]} />
+        )}
         <AppText
           variant="label"
           weight={isActive || isToday ? 'bold' : 'medium'}
           color={isToday ? 'onControl' : 'secondaryText'}
           tone={isActive && !isToday ? 'warning' : undefined}
-          {...cellTextProps}
+          align="center"
         >
           {day}
         </AppText>
@@ -55,7 +60,7 @@ export function MonthGrid({ accessibilityLabel, weeks, activeDays, currentDay }:
             variant="caption"
             color="secondaryText"
             style={styles.weekday}
-            {...cellTextProps}
+            align="center"
           >
             {name}
           </AppText>
@@ -77,21 +82,15 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   grid: { gap: 6 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1 },
-  cell: { flex: 1, height: 36, alignItems: 'center', justifyContent: 'center' },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   activeRun: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    borderRadius: 18,
+    borderRadius: radii.round,
     borderWidth: 1,
     borderColor: tones.warning.fill,
     backgroundColor: tones.warning.tint,
   },
-  todayMarker: {
-    position: 'absolute',
-    width: 28,
-    height: 28,
-    borderRadius: 14,
-    backgroundColor: colors.control,
-  },
+  todayMarker: { position: 'absolute', borderRadius: radii.round, backgroundColor: colors.control },
 }));
