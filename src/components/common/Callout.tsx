@@ -6,6 +6,7 @@ import { radii } from '../../theme/spacing';
 import type { IconName } from '../../types/content';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface CalloutProps extends PropsWithChildren {
   icon: IconName;
@@ -17,9 +18,10 @@ interface CalloutProps extends PropsWithChildren {
 /** A tinted note within the content. `children` follow the text. */
 export function Callout({ icon, title, text, tone = 'accent', children }: CalloutProps) {
   const backgroundColor = useTheme().tones[tone].tint;
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.callout, { backgroundColor }]}>
-      <Icon name={icon} size={20} tone={tone} />
+      {!isTextLarge && <Icon name={icon} size={20} tone={tone} />}
       <View style={styles.body}>
         {title !== undefined && (
           <AppText variant="label" weight="bold" tone={tone}>

@@ -3,6 +3,7 @@ import type { IconName } from '../../types/content';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -12,9 +13,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} size={96} shape="circle" />
+    <View style={[styles.container, isTextLarge && styles.compact]}>
+      {!isTextLarge && <IconTile icon={icon} size={96} shape="circle" />}
       <AppText role="heading" variant="title" weight="bold" align="center" style={styles.spaced}>
         {title}
       </AppText>
@@ -28,5 +30,6 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  compact: { padding: 8 },
   spaced: { marginTop: 12 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Screen } from '../../components/common/Screen';
+import { useIsTextLarge } from '../../components/common/useIsTextLarge';
 import { LiveGuide } from '../../components/guide/LiveGuide';
 import { getGuide } from '../../content/guides';
 import { getTechnique } from '../../content/techniques';
@@ -25,6 +26,9 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>) {
   const guide = getGuide(technique.id, minutes);
   const { playback, startPlayback } = useOwnedGuide(technique.id, minutes);
   const audioStatus = playback?.audioStatus ?? getInitialAudioStatus(guide, audioSources);
+  const isTextLarge = useIsTextLarge();
+  // A large caption needs the note's height, unless the note reports a failure.
+  const showsModeNote = !playback || !isTextLarge || audioStatus === 'failed';
   useExitOnFinish(playback?.status === 'finished', technique.nextTool);
 
   function startTechnique() {
@@ -43,7 +47,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>) {
         <>
           {playback && <TimeBar guide={guide} />}
           <Controls guide={guide} playback={playback} onStart={startTechnique} />
-          <ModeNote audioStatus={audioStatus} />
+          {showsModeNote && <ModeNote audioStatus={audioStatus} />}
         </>
       }
     >

@@ -1,5 +1,6 @@
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useIsTextLarge } from '../../components/common/useIsTextLarge';
 import { GuideBar } from '../../components/GuideBar';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AlertBanner } from './sections/AlertBanner';
@@ -10,6 +11,8 @@ import { TimerDial } from './sections/TimerDial';
 
 export function PomodoroScreen() {
   const { gradients } = useTheme();
+  // With large text the selector stacks, and above the dial it would push Start out of view.
+  const isTextLarge = useIsTextLarge();
   return (
     <Screen
       gradient={gradients.wash}
@@ -20,9 +23,10 @@ export function PomodoroScreen() {
         </>
       }
     >
-      <PhaseSelector />
+      {!isTextLarge && <PhaseSelector />}
       <TimerDial />
       <TimerControls />
+      {isTextLarge && <PhaseSelector />}
       <AlertBanner />
       <CycleCard />
     </Screen>

@@ -35,6 +35,6 @@ export function Caution({ technique: { caution, gentlerTechniqueId } }: { techni
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', marginTop: -2, marginBottom: -12 },
+  link: { paddingVertical: 12, marginTop: -2, marginBottom: -12 },
   label: { textDecorationLine: 'underline' },
 });

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
 import { TextField } from '../../../components/common/TextField';
@@ -12,7 +14,7 @@ import { MAX_POMODORO_MINUTES, MIN_POMODORO_MINUTES } from '../../../types/profi
 import { PHASE_LABELS } from '../phaseLabels';
 
 const RANGE_MESSAGE = `Each can be ${MIN_POMODORO_MINUTES} to ${MAX_POMODORO_MINUTES} minutes.`;
-const MID_BLOCK_MESSAGE = `${RANGE_MESSAGE} The timer you’ve started keeps its length until you reset it.`;
+const MID_BLOCK_MESSAGE = 'The timer you’ve started keeps its length until you reset it.';
 
 interface LengthsSheetProps {
   isVisible: boolean;
@@ -46,25 +48,36 @@ export function LengthsSheet({ isVisible, onClose }: LengthsSheetProps) {
   return (
     <Sheet
       title="Lengths"
-      message={status === 'idle' ? RANGE_MESSAGE : MID_BLOCK_MESSAGE}
+      message={RANGE_MESSAGE}
       isVisible={isVisible}
       onClose={closeSheet}
       primaryAction={<Button testID="pomodoro-save" label="Save" onPress={saveLengths} />}
     >
-      {POMODORO_PHASES.map(phase => (
-        <TextField
-          key={phase}
-          testID={`pomodoro-length-${phase}`}
-          label={`${PHASE_LABELS[phase]} (minutes)`}
-          dense
-          inputMode="numeric"
-          selectTextOnFocus
-          value={editedTexts[phase] ?? String(getPhaseMinutes(phase, settings))}
-          onChangeText={text => setEditedTexts(texts => ({ ...texts, [phase]: text }))}
-          onSubmitEditing={saveLengths}
-          error={showsErrors ? errors[phase] : undefined}
-        />
-      ))}
+      <View style={styles.fields}>
+        {POMODORO_PHASES.map(phase => (
+          <TextField
+            key={phase}
+            testID={`pomodoro-length-${phase}`}
+            label={`${PHASE_LABELS[phase]} (minutes)`}
+            dense
+            inputMode="numeric"
+            selectTextOnFocus
+            value={editedTexts[phase] ?? String(getPhaseMinutes(phase, settings))}
+            onChangeText={text => setEditedTexts(texts => ({ ...texts, [phase]: text }))}
+            onSubmitEditing={saveLengths}
+            error={showsErrors ? errors[phase] : undefined}
+          />
+        ))}
+        {status !== 'idle' && (
+          <AppText variant="small" color="secondaryText">
+            {MID_BLOCK_MESSAGE}
+          </AppText>
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: 16 },
+});
