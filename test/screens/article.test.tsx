@@ -30,6 +30,12 @@ test.each(['during-a-panic-attack', 'when-to-seek-help'])(
   },
 );
 
+test('a list item and its marker are one accessibility element', async () => {
+  await openArticle('during-a-panic-attack');
+
+  expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(/^1\.Steady yourself/);
+});
+
 test('an article on habits has no crisis line', async () => {
   await openArticle('start-tiny');
 

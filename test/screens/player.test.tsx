@@ -60,6 +60,13 @@ describe('breathing', () => {
     expect(screen.getByTestId('caption')).toHaveTextContent(/^Hold softly/);
   });
 
+  test('the elapsed time has a spoken label', async () => {
+    await playTechnique('four-seven-eight');
+    await renderSeconds(2);
+
+    expect(screen.getByTestId('elapsed-time')).toHaveAccessibleName('0 minutes 2 seconds played');
+  });
+
   test('inhale and exhale each vibrate once', async () => {
     const { services } = await playTechnique('four-seven-eight');
     await renderSeconds(12);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   advanceTime,
   pressButton,
@@ -70,6 +71,22 @@ test('Undo takes back the XP', async () => {
   await pressTestId('back');
 
   expect(screen.getByTestId('level-xp')).toHaveTextContent('0 / 100 XP to level 2');
+});
+
+test('Undo is announced to a screen reader', async () => {
+  await openQuest();
+  await completeAndReopen('');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await pressTestId('undo');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Marked as not done');
+});
+
+test('the character counter has a spoken label', async () => {
+  await openQuest();
+  await typeText('quest-note', 'Calm');
+
+  expect(screen.getByLabelText('4 of 500 characters')).toHaveTextContent('4 / 500');
 });
 
 test('Undo keeps the note', async () => {

@@ -8,6 +8,9 @@ import { createPaperTheme } from '../../theme/paperTheme';
 import { radii } from '../../theme/spacing';
 import { AppText } from './AppText';
 
+/** The largest font scale that fits the fixed height of Paper's single-line input. */
+const MAX_SINGLE_LINE_FONT_SCALE = 2;
+
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'maxLength' | 'ref'> {
   ref?: Ref<NativeTextInput>;
   label: string;
@@ -22,6 +25,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'maxLe
 export function TextField({ label, prompt, characterLimit, error, ...inputProps }: TextFieldProps) {
   const theme = useTheme();
   const statusColor = error ? 'dangerText' : 'secondaryText';
+  const characterCount = countCharacters(inputProps.value);
   useAnnouncement(error);
 
   return (
@@ -41,8 +45,8 @@ export function TextField({ label, prompt, characterLimit, error, ...inputProps 
         autoComplete="off"
         error={error !== undefined}
         keyboardAppearance={theme.colorScheme}
-        // Paper caps the font scale for its fixed height. 0 lifts the cap where the input can grow.
-        maxFontSizeMultiplier={inputProps.multiline ? 0 : undefined}
+        // 0 lifts Paper's cap where the input can grow.
+        maxFontSizeMultiplier={inputProps.multiline ? 0 : MAX_SINGLE_LINE_FONT_SCALE}
         theme={createPaperTheme(theme)}
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline && styles.multiline}
@@ -54,8 +58,12 @@ export function TextField({ label, prompt, characterLimit, error, ...inputProps 
             {error}
           </AppText>
           {characterLimit !== undefined && (
-            <AppText variant="small" color={statusColor}>
-              {`${countCharacters(inputProps.value)} / ${characterLimit}`}
+            <AppText
+              variant="small"
+              color={statusColor}
+              aria-label={`${characterCount} of ${characterLimit} characters`}
+            >
+              {`${characterCount} / ${characterLimit}`}
             </AppText>
           )}
         </View>

@@ -4,7 +4,7 @@ import { BodyText } from './BodyText';
 
 export function ListItem({ marker, children }: PropsWithChildren<{ marker: string }>) {
   return (
-    <View role="listitem" style={styles.item}>
+    <View accessible role="listitem" style={styles.item}>
       <BodyText weight="bold" color="accentText" align="center" style={styles.marker}>
         {marker}
       </BodyText>

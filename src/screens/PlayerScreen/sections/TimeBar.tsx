@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
+import { describeDuration } from '../../../components/describeDuration';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { usePositionSeconds } from '../../../hooks/usePlaybackPosition';
 import { getBreathState } from '../../../rules/breathing';
@@ -27,7 +28,12 @@ export function TimeBar({ guide: { technique, durationSeconds } }: { guide: Guid
         trackColor={colors.accentOverlay}
       />
       <View style={styles.labels}>
-        <AppText testID="elapsed-time" {...TEXT_PROPS} style={styles.time}>
+        <AppText
+          testID="elapsed-time"
+          aria-label={`${describeDuration(positionSeconds)} played`}
+          {...TEXT_PROPS}
+          style={styles.time}
+        >
           {formatDuration(positionSeconds)}
         </AppText>
         {technique.rounds !== null && (
@@ -35,7 +41,12 @@ export function TimeBar({ guide: { technique, durationSeconds } }: { guide: Guid
             {breath ? `Round ${breath.roundNumber} of ${technique.rounds}` : 'At your own pace'}
           </AppText>
         )}
-        <AppText {...TEXT_PROPS} align="right" style={styles.time}>
+        <AppText
+          aria-label={`${describeDuration(durationSeconds)} in all`}
+          {...TEXT_PROPS}
+          align="right"
+          style={styles.time}
+        >
           {formatDuration(durationSeconds)}
         </AppText>
       </View>

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
+import { describeDuration } from '../../../components/describeDuration';
 import { useAppSelector } from '../../../hooks/store';
 import { toTimeOfDay } from '../../../rules/dates';
-import { formatCount, formatDuration } from '../../../rules/formatting';
+import { formatDuration } from '../../../rules/formatting';
 import {
   selectAlertStatus,
   selectBlockDurationMs,
@@ -33,10 +34,6 @@ function describeStatus(timer: PomodoroTimer): string {
   return timer.status === 'paused' ? 'Paused' : 'Ready';
 }
 
-function describeRemainingTime(seconds: number): string {
-  return `${formatCount(Math.floor(seconds / 60), 'minute')} ${formatCount(seconds % 60, 'second')} left`;
-}
-
 export function TimerDial() {
   const timer = useAppSelector(selectTimer);
   const durationMs = useAppSelector(selectBlockDurationMs);
@@ -50,7 +47,7 @@ export function TimerDial() {
     <View
       accessible
       role="timer"
-      aria-label={`${phaseLabel}, ${describeRemainingTime(remainingSeconds)}. ${statusText}`}
+      aria-label={`${phaseLabel}, ${describeDuration(remainingSeconds)} left. ${statusText}`}
       style={styles.dial}
     >
       <TimerRing progress={1 - (remainingSeconds * 1000) / durationMs} tone={tone} />

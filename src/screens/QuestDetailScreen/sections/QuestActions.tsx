@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Tag } from '../../../components/common/Tag';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTechniqueNavigation } from '../../../hooks/useTechniqueNavigation';
 import { MAX_NOTE_LENGTH } from '../../../rules/input';
 import { toastShown } from '../../../store/feedback/slice';
@@ -27,6 +29,8 @@ export function QuestActions({ quest, techniqueId, note }: QuestActionsProps) {
   const navigation = useNavigation();
   const { openTechnique } = useTechniqueNavigation();
   const isInCurrentSet = useAppSelector(selectQuestSetDate) === quest.date;
+  const [isUndoRequested, setIsUndoRequested] = useState(false);
+  useAnnouncement(isUndoRequested && quest.status === 'pending' ? 'Marked as not done' : null);
 
   function markQuestDone() {
     const status = dispatch(completeQuest(quest.id, note));
@@ -35,6 +39,11 @@ export function QuestActions({ quest, techniqueId, note }: QuestActionsProps) {
     } else if (status !== 'notPending') {
       dispatch(toastShown({ tone: 'error', message: REFUSAL_MESSAGES[status] }));
     }
+  }
+
+  function undoCompletion() {
+    dispatch(undoQuest(quest.id));
+    setIsUndoRequested(true);
   }
 
   if (quest.status === 'done') {
@@ -46,7 +55,7 @@ export function QuestActions({ quest, techniqueId, note }: QuestActionsProps) {
             variant="cancel"
             icon="undo"
             label="Undo"
-            onPress={() => dispatch(undoQuest(quest.id))}
+            onPress={undoCompletion}
             style={styles.button}
           />
         )}
