@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/common/EmptyState';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { contentColumn } from '../../theme/spacing';
+import { contentColumn, SCREEN_PADDING } from '../../theme/spacing';
 
 /** Replaces the navigator after a render error, so it cannot use `Screen`. */
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
@@ -24,5 +24,5 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  content: { ...contentColumn, flexGrow: 1 },
+  content: { ...contentColumn, flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
 }));
