@@ -5,6 +5,8 @@ import { reconcilePosition, SEEK_BACK_SECONDS, unwrapPosition } from './playback
 const AUDIO_START_TIMEOUT_MS = 3000;
 /** The position freezes this long after the last progress event, as during a phone call. */
 const MAX_EXTRAPOLATION_MS = 500;
+/** The last progress event of a complete recording is at most this far from its end. */
+const END_TOLERANCE_MS = 2000;
 
 interface Timeline {
   durationMs: number;
@@ -72,6 +74,11 @@ export function getSecondsListened({ furthestMs, durationMs }: Timeline): number
 
 export function hasEnded({ isPanicHelp, positionMs, durationMs }: Timeline): boolean {
   return !isPanicHelp && positionMs >= durationMs;
+}
+
+/** A recording that ends while this is false is truncated. */
+export function isNearEnd({ positionMs, durationMs }: Timeline): boolean {
+  return durationMs - positionMs <= END_TOLERANCE_MS;
 }
 
 export function hasAudioTimedOut({ audioStatus, reportAgeMs }: Timeline): boolean {

@@ -23,9 +23,10 @@ export function getElapsedMs(previous: ClockReading, current: ClockReading): num
   return monotonicMs > MAX_TIMER_DELAY_MS ? Math.max(monotonicMs, wallClockMs) : monotonicMs;
 }
 
-/** Adds the completed loops to `reportedMs`, choosing the result nearest to `positionMs`. */
+/** Adds the completed loops to `reportedMs`. A restart before the end of a loop completes none. */
 export function unwrapPosition(positionMs: number, reportedMs: number, loopMs: number): number {
-  return reportedMs + loopMs * Math.max(0, Math.round((positionMs - reportedMs) / loopMs));
+  const loopCount = Math.floor((positionMs + MAX_JITTER_MS - reportedMs) / loopMs);
+  return reportedMs + loopMs * Math.max(0, loopCount);
 }
 
 /** Follows `reportedMs`, except for a small step back, which would repeat a phase change. */

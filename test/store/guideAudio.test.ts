@@ -105,6 +105,23 @@ describe('timed captions take over', () => {
     expect(player.isPlaying).toBe(false);
     expect(getPositionSeconds(app)).toBeCloseTo(32);
   });
+
+  test('at the end of a truncated recording', async () => {
+    await playGuide(app, 30);
+    player.emitEvent({ type: 'ended' });
+    await advanceSeconds(2);
+
+    expect(getPlayback()).toMatchObject({ status: 'playing', audioStatus: 'failed' });
+    expect(getPositionSeconds(app)).toBeCloseTo(32);
+  });
+});
+
+test('a recording truncated at 30 of 300 seconds counts as 30 seconds', async () => {
+  await playGuide(app, 30);
+  player.emitEvent({ type: 'ended' });
+  app.store.dispatch(guideStopped());
+
+  expect(getSessions(app)).toMatchObject([{ secondsListened: 30, xpAwarded: 0 }]);
 });
 
 describe('the screen', () => {

@@ -69,6 +69,16 @@ test('a recording that loads after the timeout stays silent', async () => {
   expect(app.services.player.isPlaying).toBe(false);
 });
 
+test('a recording that loops after 130 of 240 seconds counts as 130 seconds', async () => {
+  const app = await launchStore();
+  await playGuide(app, 130, PANIC_HELP);
+  await app.services.player.seekTo(0);
+  await advanceSeconds(1);
+  app.store.dispatch(guideStopped());
+
+  expect(getSessions(app)).toMatchObject([{ secondsListened: 130, xpAwarded: 0 }]);
+});
+
 test('Panic help dismisses a toast and a level celebration', async () => {
   const app = await launchStore();
   app.store.dispatch(toastShown({ tone: 'success', message: '+20 XP' }));

@@ -14,7 +14,10 @@ export async function playTechnique(techniqueId, options = {}) {
   return app;
 }
 
-export async function endRecording({ services }) {
-  await act(async () => services.player.emitEvent({ type: 'ended' }));
+export async function endRecording({ services: { player } }) {
+  await act(async () => {
+    player.emitEvent({ type: 'progress', positionSeconds: player.track.durationSeconds });
+    player.emitEvent({ type: 'ended' });
+  });
   await advanceTime(250);
 }

@@ -9,6 +9,7 @@ import {
   getSecondsListened,
   hasAudioTimedOut,
   hasEnded,
+  isNearEnd,
   setPosition,
 } from '../../rules/guideTimeline';
 import { isSessionCompleted, type SessionReport } from '../../rules/sessions';
@@ -127,8 +128,12 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
         }
         break;
       case 'ended':
-        timeline = setPosition(timeline, timeline.durationMs);
-        onChange({ status: 'finished' });
+        if (isNearEnd(timeline)) {
+          timeline = setPosition(timeline, timeline.durationMs);
+          onChange({ status: 'finished' });
+        } else {
+          switchToCaptions();
+        }
         break;
       case 'stopped':
         onChange({ status: 'finished' });
