@@ -1,5 +1,6 @@
+import { createAppStore } from '../../src/store/createAppStore';
 import { celebrationStarted, toastShown } from '../../src/store/feedback/slice';
-import { getAppStore } from '../../src/store/getAppStore';
+import { launchApp } from '../../src/store/lifecycle';
 import { guideStopped } from '../../src/store/playback/slice';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { createTestServices } from '../standIns/services';
@@ -33,6 +34,17 @@ describe.each([
     app.store.dispatch(guideStopped());
 
     expect(getSessions(app)).toMatchObject([{ secondsListened: 240, xpAwarded: 5 }]);
+  });
+
+  test.each([
+    [0.9, 0],
+    [1, 1],
+  ])('closed after %d s saves %d session(s)', async (seconds, sessionCount) => {
+    const app = await launchStore(options);
+    await playGuide(app, seconds, PANIC_HELP);
+    app.store.dispatch(guideStopped());
+
+    expect(getSessions(app)).toHaveLength(sessionCount);
   });
 });
 
@@ -116,11 +128,11 @@ test('Panic help saves nothing before onboarding', async () => {
 });
 
 test('a session that ends before the records load is saved once they have', async () => {
-  const app = { store: getAppStore(createTestServices(createSeededStorage())) };
-  const elapsedTime = playGuide(app, 0, PANIC_HELP);
+  const app = { store: createAppStore(createTestServices(createSeededStorage())) };
+  await playGuide(app, 2, PANIC_HELP);
   app.store.dispatch(guideStopped());
-  await elapsedTime;
-  await advanceSeconds(1);
+  await app.store.dispatch(launchApp());
+  await flushPromises();
 
-  expect(getSessions(app)).toHaveLength(1);
+  expect(getSessions(app)).toMatchObject([{ secondsListened: 2 }]);
 });

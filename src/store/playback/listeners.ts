@@ -38,7 +38,7 @@ export function registerPlaybackListeners(startListening: StartListening): void 
           },
         });
 
-      if (!finalReport || progressReset.match(action)) {
+      if (!finalReport || finalReport.secondsListened === 0 || progressReset.match(action)) {
         return;
       }
       // Panic help can end before the records have loaded.
