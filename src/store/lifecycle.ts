@@ -3,7 +3,7 @@ import { loadRecords } from './persistence/thunks';
 import { refreshDay } from './quests/thunks';
 import type { AppThunk } from './types';
 
-/** Runs after launch and on each return to the foreground. */
+/** Runs on each return to the foreground. */
 export function activateApp(): AppThunk {
   return (dispatch, getState) => {
     if (getState().storageStatus.isLoaded) {
@@ -16,6 +16,6 @@ export function activateApp(): AppThunk {
 export function launchApp(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(loadRecords());
-    dispatch(activateApp());
+    dispatch(appActivated());
   };
 }

@@ -19,6 +19,7 @@ function createRecordStore(dispatch: AppDispatch, getState: () => RootState): Re
   };
 }
 
+/** Reads all records, and brings the day up to date before any screen renders them. */
 export function loadRecords(): AppThunk<Promise<void>> {
   return (dispatch, getState, { persistence }) =>
     persistence.load(createRecordStore(dispatch, getState));

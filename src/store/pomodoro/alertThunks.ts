@@ -51,14 +51,10 @@ export function cancelAlert(): AppThunk<Promise<void>> {
   };
 }
 
-/** Aligns the alert with a timer read from storage: an alert outlives a timer that was removed. */
-export function syncAlert(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    if (selectTimer(getState()).status === 'running') {
-      await dispatch(refreshAlert());
-    } else {
-      // A failure is not shown, because usually no alert exists. The next launch retries.
-      await services.timerAlert.cancel().catch(() => {});
-    }
+/** Cancels an alert that outlived its stored timer. */
+export function cancelStaleAlert(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { services }) => {
+    // A failure is not shown, because usually no alert exists. The next launch retries.
+    await services.timerAlert.cancel().catch(() => {});
   };
 }

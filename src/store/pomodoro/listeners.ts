@@ -1,7 +1,7 @@
 import { getRemainingMs } from '../../rules/pomodoro';
 import { appActivated, progressReset, recordsLoaded } from '../events';
 import type { StartListening } from '../types';
-import { cancelAlert, refreshAlert, scheduleAlert, syncAlert } from './alertThunks';
+import { cancelAlert, cancelStaleAlert, refreshAlert, scheduleAlert } from './alertThunks';
 import { selectTimer } from './selectors';
 import { alertRetried, timerChanged } from './slice';
 import { checkTimer } from './thunks';
@@ -46,7 +46,15 @@ function registerAlertListeners(startListening: StartListening): void {
   });
   startListening({
     actionCreator: recordsLoaded,
-    effect: (_action, { dispatch }) => dispatch(syncAlert()),
+    effect: async (_action, { dispatch, getState, getOriginalState }) => {
+      // `appActivated` follows the read at launch, but not a later one.
+      const isReload = getOriginalState().storageStatus.isLoaded;
+      if (selectTimer(getState()).status !== 'running') {
+        await dispatch(cancelStaleAlert());
+      } else if (isReload) {
+        await dispatch(refreshAlert());
+      }
+    },
   });
   startListening({
     actionCreator: progressReset,

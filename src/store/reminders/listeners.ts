@@ -20,8 +20,9 @@ export function registerReminderListeners(startListening: StartListening): void 
   });
 
   startListening({
+    // The read at launch is skipped, because `appActivated` follows it.
     predicate: (action, state, previousState) =>
-      state.storageStatus.isLoaded &&
+      previousState.storageStatus.isLoaded &&
       (requiresRescheduling(action) ||
         selectScheduleKey(state) !== selectScheduleKey(previousState)),
     effect: async (_action, { dispatch, getState, getOriginalState }) => {
