@@ -77,7 +77,7 @@ export function convertToEntry(draft: DiaryDraft, createdAt: string): DiaryEntry
   }
   const entry = { ...draft, createdAt, intensityBefore, intensityAfter };
   for (const name of DIARY_TEXT_FIELD_NAMES) {
-    entry[name] = draft[name].trim();
+    entry[name] = isBlank(draft[name]) ? '' : draft[name].trim();
   }
   return entry;
 }

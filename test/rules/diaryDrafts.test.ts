@@ -40,6 +40,10 @@ test('a situation alone makes an entry', () => {
   expect(createEntry({ situation: 'Late train', thought: '' })).not.toBeNull();
 });
 
+test('an invisible thought is saved as empty', () => {
+  expect(createEntry({ situation: 'Late train', thought: '\u200b' }).thought).toBe('');
+});
+
 test('a blank situation and a blank thought make no entry', () => {
   expect(createEntry({ situation: ' ', thought: '\n', emotion: 'Sad' })).toBeNull();
 });

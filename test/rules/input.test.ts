@@ -1,9 +1,25 @@
 import {
   countCharacters,
+  isBlank,
   parseWholeNumber,
   validateLength,
   validateWholeNumber,
 } from '../../src/rules/input';
+
+describe('blank text', () => {
+  test.each([
+    ['a zero-width space', '\u200b'],
+    ['the variation selector of a deleted emoji', '\ufe0f'],
+    ['direction marks around a space', '\u202a \u202c'],
+    ['a Hangul filler', '\u3164'],
+  ])('includes %s', (_name, text) => {
+    expect(isBlank(text)).toBe(true);
+  });
+
+  test('excludes an emoji with a variation selector', () => {
+    expect(isBlank('\u2764\ufe0f')).toBe(false);
+  });
+});
 
 describe('text length', () => {
   test.each([
@@ -31,6 +47,10 @@ describe('a whole number from 0 to 100', () => {
     ['80%', 80],
     ['80 %', 80],
     ['８０', 80],
+    ['\u0668\u0660', 80],
+    ['\u06f9\u06f0', 90],
+    ['९०', 90],
+    ['৯০', 90],
     ['25 Min', 25],
     ['25 minutes', 25],
     ['1 minute', 1],
