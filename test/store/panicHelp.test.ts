@@ -1,5 +1,6 @@
+import { createAppStore } from '../../src/store/createAppStore';
 import { celebrationStarted, toastShown } from '../../src/store/feedback/slice';
-import { getAppStore } from '../../src/store/getAppStore';
+import { launchApp } from '../../src/store/lifecycle';
 import { guideStopped } from '../../src/store/playback/slice';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { createTestServices } from '../standIns/services';
@@ -34,6 +35,17 @@ describe.each([
 
     expect(getSessions(app)).toMatchObject([{ secondsListened: 240, xpAwarded: 5 }]);
   });
+
+  test.each([
+    [0.9, 0],
+    [1, 1],
+  ])('closed after %d s saves %d session(s)', async (seconds, sessionCount) => {
+    const app = await launchStore(options);
+    await playGuide(app, seconds, PANIC_HELP);
+    app.store.dispatch(guideStopped());
+
+    expect(getSessions(app)).toHaveLength(sessionCount);
+  });
 });
 
 test('a completed Panic help session is not announced', async () => {
@@ -67,6 +79,16 @@ test('a recording that loads after the timeout stays silent', async () => {
   await playGuide(app, 6, PANIC_HELP);
 
   expect(app.services.player.isPlaying).toBe(false);
+});
+
+test('a recording that loops after 130 of 240 seconds counts as 130 seconds', async () => {
+  const app = await launchStore();
+  await playGuide(app, 130, PANIC_HELP);
+  await app.services.player.seekTo(0);
+  await advanceSeconds(1);
+  app.store.dispatch(guideStopped());
+
+  expect(getSessions(app)).toMatchObject([{ secondsListened: 130, xpAwarded: 0 }]);
 });
 
 test('Panic help dismisses a toast and a level celebration', async () => {
@@ -106,11 +128,11 @@ test('Panic help saves nothing before onboarding', async () => {
 });
 
 test('a session that ends before the records load is saved once they have', async () => {
-  const app = { store: getAppStore(createTestServices(createSeededStorage())) };
-  const elapsedTime = playGuide(app, 0, PANIC_HELP);
+  const app = { store: createAppStore(createTestServices(createSeededStorage())) };
+  await playGuide(app, 2, PANIC_HELP);
   app.store.dispatch(guideStopped());
-  await elapsedTime;
-  await advanceSeconds(1);
+  await app.store.dispatch(launchApp());
+  await flushPromises();
 
-  expect(getSessions(app)).toHaveLength(1);
+  expect(getSessions(app)).toMatchObject([{ secondsListened: 2 }]);
 });
