@@ -8,6 +8,7 @@ export const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
 export interface ReleaseBundle {
+  scriptPath: string;
   /** Null if `HAS_HERMES_COMPILER` is false. */
   bytecodePath: string | null;
   assetsDirectory: string;
@@ -64,6 +65,7 @@ export function buildReleaseBundle(platform: Platform, outputDirectory: string):
   ]);
 
   return {
+    scriptPath,
     bytecodePath: HAS_HERMES_COMPILER ? compileBytecode(scriptPath) : null,
     assetsDirectory,
     modulePaths: readModulePaths(sourceMapPath),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, it } from 'node:test';
+import { Script } from 'node:vm';
 import { AUDIO_DIRECTORY } from '../../tools/narration/manifest';
 import {
   buildReleaseBundle,
@@ -9,6 +10,7 @@ import {
   PLATFORMS,
   type ReleaseBundle,
 } from '../../tools/releaseBundle';
+import { defineAppTests } from './runtime/defineAppTests';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
@@ -31,8 +33,10 @@ function hasAudioFile(bundle: ReleaseBundle, fileName: string): boolean {
 for (const platform of PLATFORMS) {
   describe(`the ${platform} release bundle`, () => {
     let bundle: ReleaseBundle;
+    let script: Script;
     before(() => {
       bundle = buildReleaseBundle(platform, outputDirectory);
+      script = new Script(readFileSync(bundle.scriptPath, 'utf8'), { filename: bundle.scriptPath });
     });
 
     it(
@@ -69,5 +73,7 @@ for (const platform of PLATFORMS) {
         assert.deepEqual(missingFileNames, []);
       },
     );
+
+    describe('on a fake native side', () => defineAppTests(() => script));
   });
 }

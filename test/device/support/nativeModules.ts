@@ -1,24 +1,7 @@
+import { createAsyncStorageModule } from '../../standIns/asyncStorageModule';
+
 function createAsyncMethods(names) {
   return Object.fromEntries(names.map(name => [name, jest.fn(async () => null)]));
-}
-
-function createAsyncStorageModule(values) {
-  return {
-    multiGet: (keys, callback) =>
-      callback(
-        null,
-        keys.map(key => [key, values.get(key) ?? null]),
-      ),
-    multiSet(entries, callback) {
-      entries.forEach(([key, text]) => values.set(key, text));
-      callback(null);
-    },
-    multiRemove(keys, callback) {
-      keys.forEach(key => values.delete(key));
-      callback(null);
-    },
-    getAllKeys: callback => callback(null, [...values.keys()]),
-  };
 }
 
 /** The iOS modules behind the libraries' own JavaScript. Storage is kept in `storedValues`. */

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { createSampleRecords } from '../../../dev/sampleHistory';
+import { PANIC_URL } from '../../../src/services/links';
+import { serializeRecords } from '../../support/records';
+import { launchBundle } from './launchBundle';
+import { SCREEN_PATHS } from './screenPaths';
+
+const ONBOARDING_PRESSES = Array(4).fill('onboarding-next');
+
+function createWeekOfRecords() {
+  return new Map(serializeRecords(createSampleRecords('week')));
+}
+
+function readTotalXp(host) {
+  return JSON.parse(host.storedValues.get('fourleaf.profile')).data.totalXp;
+}
+
+/** Metro resolves and orders modules differently from Jest and Vite, so its output is run too. */
+export function defineAppTests(getScript) {
+  it('shows four quests after onboarding', async context => {
+    const host = launchBundle(context, getScript());
+
+    await host.press(...ONBOARDING_PRESSES);
+    await host.waitForText('0 of 4');
+
+    assert.equal(host.listNodes().filter(node => node.props.testID === 'quest-card').length, 4);
+  });
+
+  it('starts Panic help from the launcher shortcut', async context => {
+    const host = launchBundle(context, getScript(), { launchUrl: PANIC_URL });
+
+    assert.ok(await host.waitForText('Inhale'));
+  });
+
+  it('stores the XP of a completed quest', async context => {
+    const host = launchBundle(context, getScript(), { storedValues: createWeekOfRecords() });
+    const previousXp = readTotalXp(host);
+
+    await host.press('quest-card', 'mark-done');
+    await host.waitForText('1 of 4');
+
+    assert.ok(readTotalXp(host) > previousXp);
+  });
+
+  it('shows Today without starting Reanimated', async context => {
+    const host = launchBundle(context, getScript(), { storedValues: createWeekOfRecords() });
+
+    await host.waitForText('0 of 4');
+    const isLoadedOnToday = host.requestedModuleNames.has('ReanimatedModule');
+    await host.press('panic-help');
+    await host.waitForText('Inhale');
+
+    assert.equal(isLoadedOnToday, false);
+    assert.equal(host.requestedModuleNames.has('ReanimatedModule'), true);
+  });
+
+  for (const { name, testIds, text } of SCREEN_PATHS) {
+    it(`opens ${name}`, async context => {
+      const host = launchBundle(context, getScript(), { storedValues: createWeekOfRecords() });
+
+      await host.press(...testIds);
+
+      assert.ok(await host.waitForText(text));
+    });
+  }
+}
