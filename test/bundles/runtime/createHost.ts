@@ -52,7 +52,7 @@ export function createHost({ storedValues = new Map(), launchUrl = null } = {}) 
       nativeFabricUIManager: fabric.uiManager,
       nativeModuleProxy: createNativeModuleRegistry({ storedValues, launchUrl, onRequest }),
       __nativeComponentRegistry__hasComponent: () => true,
-      __reanimatedModuleProxy: createJsiModule(),
+      __reanimatedModuleProxy: createJsiModule({ getSettledUpdates: () => [] }),
       // Reads the flag that says whether the UI thread has changed a shared value.
       __workletsModuleProxy: createJsiModule({ synchronizableGetBlocking: () => false }),
     },
