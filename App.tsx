@@ -1,6 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { DoubleTapProvider } from './src/contexts/DoubleTapContext';
 import { ModalHostProvider } from './src/contexts/ModalHostContext';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { ThemeProvider } from './src/contexts/ThemeContext';
@@ -15,11 +16,13 @@ export function App({ services }: { services: Services }) {
       <Provider store={getAppStore(services)}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
-            <ErrorBoundary FallbackComponent={ErrorScreen}>
-              <ModalHostProvider>
-                <AppNavigator />
-              </ModalHostProvider>
-            </ErrorBoundary>
+            <DoubleTapProvider>
+              <ErrorBoundary FallbackComponent={ErrorScreen}>
+                <ModalHostProvider>
+                  <AppNavigator />
+                </ModalHostProvider>
+              </ErrorBoundary>
+            </DoubleTapProvider>
           </ThemeProvider>
         </SafeAreaProvider>
       </Provider>

@@ -48,11 +48,17 @@ body {
     background: #ece9f1;
   }
   body {
-    width: 390px;
-    height: min(844px, 100vh - 32px);
+    --frame-width: 390px;
+    --frame-height: min(844px, 100vh - 32px);
+    width: var(--frame-width);
+    height: var(--frame-height);
     border-radius: 28px;
     box-shadow: 0 20px 44px #3a2a6a33;
     transform: translateZ(0);
+  }
+  /* The app positions this view in page coordinates, whose origin on a phone is the frame's. */
+  [data-testid='double-tap-blocker'] {
+    translate: calc((var(--frame-width) - 100vw) / 2) calc((var(--frame-height) - 100vh) / 2);
   }
 }
 

@@ -5,33 +5,24 @@ import {
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
+import { createObservableValue } from '../services/observableValue';
 
 /** The state is outside React, so that opening a modal re-renders only its subscribers. */
 function createModalHost() {
-  const listeners = new Set<() => void>();
-  let activeModalId: string | null = null;
-
-  function setActiveModalId(modalId: string | null) {
-    activeModalId = modalId;
-    listeners.forEach(listener => listener());
-  }
-
+  const activeModalId = createObservableValue<string | null>(null);
   return {
     /** Returns the id of the modal that is presented or still animating out. */
-    getActiveModalId: () => activeModalId,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getActiveModalId: activeModalId.get,
+    subscribe: activeModalId.subscribe,
     /** Makes `modalId` the active modal, unless another one is active. */
     acquire(modalId: string) {
-      if (activeModalId === null) {
-        setActiveModalId(modalId);
+      if (activeModalId.get() === null) {
+        activeModalId.set(modalId);
       }
     },
     release(modalId: string) {
-      if (activeModalId === modalId) {
-        setActiveModalId(null);
+      if (activeModalId.get() === modalId) {
+        activeModalId.set(null);
       }
     },
   };

@@ -12,13 +12,13 @@ import { getPositionChannel } from '../store/playback/positionChannel';
 
 /** The playback position in whole seconds, so the caller renders once a second. */
 export function usePositionSeconds(): number {
-  const { subscribe, getAnchor } = getPositionChannel(useServices());
+  const { subscribe, get: getAnchor } = getPositionChannel(useServices());
   return useSyncExternalStore(subscribe, () => Math.floor(getAnchor().positionSeconds));
 }
 
 /** The playback position on the UI thread: per frame, or per second with reduced motion. */
 export function useAnimatedPosition(isPlaying: boolean): SharedValue<number> {
-  const { subscribe, getAnchor } = getPositionChannel(useServices());
+  const { subscribe, get: getAnchor } = getPositionChannel(useServices());
   const isMotionReduced = useReducedMotion();
   const isAnimated = isPlaying && !isMotionReduced;
   const anchor = useSharedValue(getAnchor());

@@ -6,6 +6,7 @@ import {
   pressTestId,
   renderApp,
   typeText,
+  tapAtPosition,
 } from '../support/app';
 import { MINUTE_MS } from '../support/pomodoro';
 
@@ -42,8 +43,8 @@ test('Start counts down from 25:00', async () => {
 
 test('a double tap on Start leaves the timer running', async () => {
   await openPomodoro();
-  await pressTestId('pomodoro-toggle');
-  await pressTestId('pomodoro-toggle');
+  await tapAtPosition('pomodoro-toggle');
+  await tapAtPosition('pomodoro-toggle');
   await advanceTime(3000);
 
   expectTime('24:57');

@@ -37,13 +37,18 @@ export async function restartApp(app, options = {}) {
 }
 
 /** Presses `element`, then advances the clock by `SETTLE_DURATION_MS`. */
-export async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
+export async function pressElement(element, event) {
+  await act(async () => fireEvent.press(element, event));
   await advanceTime(SETTLE_DURATION_MS);
 }
 
 export function pressTestId(testId, index = 0) {
   return pressElement(screen.getAllByTestId(testId)[index]);
+}
+
+/** Unlike the other presses, this one has a position, as a finger's does. */
+export function tapAtPosition(testId, position = { pageX: 100, pageY: 100 }) {
+  return pressElement(screen.getByTestId(testId), { nativeEvent: position });
 }
 
 export function pressButton(name) {

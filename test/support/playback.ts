@@ -27,7 +27,7 @@ export async function playGuide(
 }
 
 export function getPositionSeconds({ services }) {
-  return getPositionChannel(services).getAnchor().positionSeconds;
+  return getPositionChannel(services).get().positionSeconds;
 }
 
 export function getSessions({ store }) {

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapBlocker, useDoubleTapFilter } from '../../contexts/DoubleTapContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 
 const ENTER_DURATION_MS = 180;
@@ -21,6 +22,7 @@ export interface AnimatedModalProps extends PropsWithChildren {
 export function AnimatedModal(props: AnimatedModalProps) {
   const { accessibilityLabel, position, isVisible, onHide, onClose, children } = props;
   const styles = useStyles();
+  const { acceptTap } = useDoubleTapFilter();
   const insets = useSafeAreaInsets();
   const slides = !useReducedMotion() && position === 'bottom';
 
@@ -32,7 +34,12 @@ export function AnimatedModal(props: AnimatedModalProps) {
       onModalHide={onHide}
       onBackButtonPress={onClose}
       customBackdrop={
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={event => acceptTap(event) && onClose()}
+          style={styles.backdrop}
+        />
       }
       backdropOpacity={1}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
@@ -50,6 +57,7 @@ export function AnimatedModal(props: AnimatedModalProps) {
       >
         {children}
       </KeyboardAvoidingView>
+      <DoubleTapBlocker />
     </Modal>
   );
 }

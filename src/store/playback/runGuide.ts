@@ -65,7 +65,7 @@ export function runGuide(playback: Playback, context: RunnerContext): GuideRunne
   }
 
   function publishProgress(): void {
-    getPositionChannel(services).publish({
+    getPositionChannel(services).set({
       positionSeconds: getPositionSeconds(timeline),
       timestampMs: Date.now(),
       isAdvancing: isPlaying && canAdvance(timeline),

@@ -10,7 +10,7 @@ export interface GuideRequest {
   isPanicHelp: boolean;
 }
 
-/** The position changes too often for Redux, and is published by `PositionChannel`. */
+/** The position changes too often for Redux, and comes from `getPositionChannel`. */
 export interface Playback extends GuideRequest {
   sessionId: string;
   startedAt: string;

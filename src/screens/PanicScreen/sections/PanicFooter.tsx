@@ -6,7 +6,7 @@ import { Card } from '../../../components/common/Card';
 import { Touchable } from '../../../components/common/Touchable';
 import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 
-/** The second half of a double tap on the Panic help button must not end the guide. */
+/** An unsteady second tap can land beyond the double-tap filter, and must not end the guide. */
 const INPUT_DELAY_MS = 400;
 
 const TEXT_PROPS = {

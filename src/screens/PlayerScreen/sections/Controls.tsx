@@ -32,6 +32,7 @@ export function Controls({ guide, playback, onStart }: ControlsProps) {
       <View style={styles.row}>
         <IconButton
           testID="seek-back"
+          isRepeatable
           variant="raised"
           size={sizes.side}
           icon="rewind-15"

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
@@ -6,7 +5,6 @@ import type { IconName } from '../../../types/content';
 
 const PRIMARY_SIZE = 80;
 const SECONDARY_SIZE = 56;
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface ControlButtonProps {
   label: string;
@@ -16,17 +14,7 @@ interface ControlButtonProps {
   onPress(): void;
 }
 
-/** Ignores the second half of a double tap, which would otherwise turn Start into Pause. */
 export function ControlButton({ label, icon, testID, isPrimary, onPress }: ControlButtonProps) {
-  const lastPressMs = useRef(0);
-
-  function handlePress() {
-    if (Math.abs(Date.now() - lastPressMs.current) >= DOUBLE_TAP_TIMEOUT_MS) {
-      lastPressMs.current = Date.now();
-      onPress();
-    }
-  }
-
   return (
     <View style={styles.control}>
       <View style={styles.buttonSlot}>
@@ -36,7 +24,7 @@ export function ControlButton({ label, icon, testID, isPrimary, onPress }: Contr
           icon={icon}
           variant={isPrimary ? 'filled' : 'raised'}
           size={isPrimary ? PRIMARY_SIZE : SECONDARY_SIZE}
-          onPress={handlePress}
+          onPress={onPress}
         />
       </View>
       <AppText

@@ -41,6 +41,8 @@ export function CalendarCard() {
   const monthButtons = (
     <View style={styles.buttons}>
       <IconButton
+        testID="previous-month"
+        isRepeatable
         icon="chevron-left"
         accessibilityLabel="Previous month"
         disabled={isFirstMonth}
@@ -48,6 +50,7 @@ export function CalendarCard() {
         style={isFirstMonth && styles.disabled}
       />
       <IconButton
+        isRepeatable
         icon="chevron-right"
         accessibilityLabel="Next month"
         disabled={isLastMonth}
