@@ -103,7 +103,11 @@ export function applySwap(quest: DailyQuest, context: GenerationContext): SwapRe
   });
   return {
     profile: { ...profile, swapUsedOn: quest.date },
-    swappedQuest: { ...quest, status: 'swapped' },
-    replacementQuest: createQuest(createId(), quest.date, quest.slot, replacement),
+    swappedQuest: { ...quest, status: 'swapped', note: null },
+    // No screen shows a swapped row, so a typed note moves to the replacement.
+    replacementQuest: {
+      ...createQuest(createId(), quest.date, quest.slot, replacement),
+      note: quest.note,
+    },
   };
 }

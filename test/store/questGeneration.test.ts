@@ -1,7 +1,7 @@
 import { QUEST_TEMPLATES } from '../../src/content/quests';
 import { settingsChanged } from '../../src/store/events';
 import { selectIsSwapAvailable, selectPendingQuests } from '../../src/store/quests/selectors';
-import { swapQuest, undoQuest } from '../../src/store/quests/thunks';
+import { saveQuestNote, swapQuest, undoQuest } from '../../src/store/quests/thunks';
 import {
   completeNextQuest,
   getVisibleQuests,
@@ -150,6 +150,12 @@ describe('a swap', () => {
     const replacement = swapSlot(app, slot);
     expect(replacement.category).toBe(original.category);
     expect(replacement.subtopic).not.toBe(original.subtopic);
+  });
+
+  test('moves a typed note to the replacement', () => {
+    app.store.dispatch(saveQuestNote(getVisibleQuests(app)[0].id, 'My knee hurts today'));
+    swapSlot(app, 0);
+    expect(getVisibleQuests(app)[0].note).toBe('My knee hurts today');
   });
 
   test('leaves five rows and four cards', () => {
