@@ -14,8 +14,8 @@ export interface ReminderScheduler {
 export type TimerAlertResult = 'exact' | 'inexact' | 'denied';
 
 export interface TimerAlert {
-  /** Replaces the pending alert. Requests notification permission if needed. */
-  set(time: Date, text: string): Promise<TimerAlertResult>;
+  /** Replaces the pending alert. It may prompt for permission, unless `canPrompt` is false. */
+  set(time: Date, text: string, options?: { canPrompt?: boolean }): Promise<TimerAlertResult>;
   cancel(): Promise<void>;
   /** Opens the Android setting that allows exact alarms. */
   openAlarmSettings(): Promise<void>;

@@ -81,6 +81,15 @@ describe('Android permissions', () => {
     expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test('no prompt opens if canPrompt is false', async () => {
+    const { timerAlert, notifee } = createNotificationFixture('android', {
+      authorization: 'DENIED',
+    });
+
+    expect(await timerAlert.set(BLOCK_END, TEXT, { canPrompt: false })).toBe('denied');
+    expect(notifee.requestPermission).not.toHaveBeenCalled();
+  });
+
   test('a cancellation while the prompt is open leaves no alert', async () => {
     const { timerAlert, deliverUntil } = createNotificationFixture('android', {
       authorization: 'DENIED',

@@ -15,14 +15,14 @@ const CANCEL_FAILURE_MESSAGE = 'The Pomodoro has stopped, but its alert may stil
 const MIN_REFRESH_LEAD_MS = 10_000;
 
 /** Schedules the alert of the running block. */
-export function scheduleAlert(): AppThunk<Promise<void>> {
+export function scheduleAlert({ canPrompt = true } = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const timer = selectTimer(getState());
     if (timer.status !== 'running') {
       return;
     }
     const status = await services.timerAlert
-      .set(new Date(timer.endsAtMs), ALERT_TEXTS[timer.phase])
+      .set(new Date(timer.endsAtMs), ALERT_TEXTS[timer.phase], { canPrompt })
       .catch(() => 'failed' as const);
     // The block can be paused or reset while the permission prompt is open.
     if (selectTimer(getState()) === timer) {
@@ -36,7 +36,8 @@ export function refreshAlert(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const timer = selectTimer(getState());
     if (timer.status === 'running' && timer.endsAtMs - Date.now() > MIN_REFRESH_LEAD_MS) {
-      await dispatch(scheduleAlert());
+      // A launch can go straight to Panic help, which no prompt may cover.
+      await dispatch(scheduleAlert({ canPrompt: false }));
     }
   };
 }

@@ -20,16 +20,20 @@ export function createTimerAlert(
   let hasRequestedPermission = false;
 
   /** Prompts at most once per launch, so that a refusal is not questioned at every block. */
-  function resolvePermission() {
-    if (hasRequestedPermission) {
+  function resolvePermission(canPrompt: boolean) {
+    if (hasRequestedPermission || !canPrompt) {
       return permissions.readPermission(CHANNEL_ID);
     }
     hasRequestedPermission = true;
     return permissions.requestPermission(CHANNEL_ID);
   }
 
-  async function scheduleAlert(time: Date, body: string): Promise<TimerAlertResult> {
-    if ((await resolvePermission()) === 'denied') {
+  async function scheduleAlert(
+    time: Date,
+    body: string,
+    canPrompt: boolean,
+  ): Promise<TimerAlertResult> {
+    if ((await resolvePermission(canPrompt)) === 'denied') {
       await replaceSchedule([]);
       return 'denied';
     }
@@ -44,7 +48,8 @@ export function createTimerAlert(
   }
 
   return {
-    set: (time, text) => enqueueTask(() => scheduleAlert(time, text)),
+    set: (time, text, { canPrompt = true } = {}) =>
+      enqueueTask(() => scheduleAlert(time, text, canPrompt)),
     cancel: () => enqueueTask(() => replaceSchedule([])),
     openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
   };
