@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -16,6 +16,8 @@ const TAB_ICONS = {
 } as const;
 
 const MIN_BOTTOM_PADDING = 12;
+/** React Native maps the tab role to no iOS trait, so VoiceOver would not offer it as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -31,9 +33,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Touchable
               key={key}
               testID={`tab-${name.toLowerCase()}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isFocused}
               accessibilityLabel={name}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={name}
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, !isTextLarge && styles.equalWidth]}
             >

@@ -32,3 +32,6 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** The largest font scale that fits the fixed height of Paper's single-line input. */
+export const MAX_SINGLE_LINE_FONT_SCALE = 2;

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native-paper';
 import { useTheme } from '../../contexts/ThemeContext';
 import { createPaperTheme } from '../../theme/paperTheme';
 import { MIN_TOUCH_TARGET, radii } from '../../theme/spacing';
+import { MAX_SINGLE_LINE_FONT_SCALE } from '../../theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -29,6 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={theme.colorScheme}
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
         theme={createPaperTheme(theme)}
         style={styles.input}
         outlineStyle={styles.outline}

@@ -6,10 +6,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { countCharacters } from '../../rules/input';
 import { createPaperTheme } from '../../theme/paperTheme';
 import { radii } from '../../theme/spacing';
+import { MAX_SINGLE_LINE_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
-
-/** The largest font scale that fits the fixed height of Paper's single-line input. */
-const MAX_SINGLE_LINE_FONT_SCALE = 2;
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'maxLength' | 'ref'> {
   ref?: Ref<NativeTextInput>;

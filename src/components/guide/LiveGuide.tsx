@@ -25,8 +25,10 @@ export function LiveGuide({ playback }: { playback: Playback }) {
 
   return (
     <View style={styles.column}>
-      <GuideCircle guide={guide} status={isPlaying ? 'playing' : 'paused'} breath={breath} />
-      {/* With large text the caption needs the room, and the circle still names each phase. */}
+      {/* With large text the caption needs the room, so only a circle that paces breath stays. */}
+      {(pattern || !isTextLarge) && (
+        <GuideCircle guide={guide} status={isPlaying ? 'playing' : 'paused'} breath={breath} />
+      )}
       {pattern && !playback.isPanicHelp && !isTextLarge && (
         <PhasePills pattern={pattern} activeIndex={breath?.phaseIndex} />
       )}

@@ -87,7 +87,7 @@ export function TaskEditor(props: TaskEditorProps) {
         ref={inputRef}
         testID="task-title"
         label="Title"
-        placeholder="What needs doing?"
+        placeholder="What’s next?"
         value={text}
         // Autocorrect can report a change after a save, which must not start a new draft.
         onChangeText={isVisible ? changeText : undefined}

@@ -17,7 +17,8 @@ const MIN_REGULAR_WIDTH = 375;
 export function Greeting() {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH || isTextLarge;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < MIN_REGULAR_WIDTH * fontScale;
   const greeting = useGreeting();
   const today = useAppSelector(selectToday);
   const streakText = formatCount(useAppSelector(selectCurrentStreak), 'day');

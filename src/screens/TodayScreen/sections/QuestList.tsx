@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { useAppSelector } from '../../../hooks/store';
 import { selectQuestSet } from '../../../store/quests/selectors';
@@ -7,10 +7,11 @@ import { SwapControl } from './SwapControl';
 
 export function QuestList() {
   const questSet = useAppSelector(selectQuestSet);
+  const { fontScale } = useWindowDimensions();
   const doneCount = questSet.filter(({ quest }) => quest.status === 'done').length;
   return (
     <View style={styles.list}>
-      <View style={styles.header}>
+      <View style={[styles.header, fontScale <= 1 && styles.singleLineHeader]}>
         <SectionHeader title="Today’s quests" count={`${doneCount} of ${questSet.length}`}>
           <SwapControl />
         </SectionHeader>
@@ -24,5 +25,6 @@ export function QuestList() {
 
 const styles = StyleSheet.create({
   list: { gap: 8 },
-  header: { marginVertical: -6, paddingLeft: 2 },
+  header: { paddingLeft: 2 },
+  singleLineHeader: { marginVertical: -6 },
 });
