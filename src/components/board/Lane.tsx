@@ -71,7 +71,7 @@ export const Lane = memo(function LaneView(props: LaneProps) {
         ListEmptyComponent={<EmptyLane board={board} lane={lane} onAddTask={onAddTask} />}
         initialNumToRender={FIRST_BATCH_SIZE}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[
           styles.content,
           tasks.length > 0 && isInBottomRow && styles.buttonClearance,

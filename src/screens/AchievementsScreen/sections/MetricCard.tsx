@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AchievementGrid } from '../../../components/achievements/AchievementGrid';
 import { formatEarnedCount } from '../../../components/achievements/formatEarnedCount';
@@ -13,7 +14,7 @@ export interface MetricGroup {
   title: string;
 }
 
-export function MetricCard({ metric, title }: MetricGroup) {
+export const MetricCard = memo(function MetricCardView({ metric, title }: MetricGroup) {
   const statuses = useAppSelector(selectAchievementStatuses).filter(
     status => status.rule.metric === metric,
   );
@@ -23,7 +24,7 @@ export function MetricCard({ metric, title }: MetricGroup) {
       <AchievementGrid statuses={statuses} variant="detailed" />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: CARD_GAP },

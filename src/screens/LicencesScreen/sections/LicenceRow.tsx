@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -20,7 +20,7 @@ function LicenceText({ text }: { text: string }) {
   );
 }
 
-export function LicenceRow({ name, spdxId, text }: Licence) {
+export const LicenceRow = memo(function LicenceRowView({ name, spdxId, text }: Licence) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <Card style={styles.card}>
@@ -37,7 +37,7 @@ export function LicenceRow({ name, spdxId, text }: Licence) {
       </Sheet>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, marginBottom: 8, padding: 0 },
