@@ -21,7 +21,7 @@ function getSearchText(entry: DiaryEntry): SearchText {
     const texts = DIARY_TEXT_FIELD_NAMES.map(name => entry[name]).concat(entry.thinkingTraps);
     // NUL cannot be typed, so no term matches across two fields.
     const spaced = foldText(texts.join('\0'));
-    searchText = { spaced, compact: spaced.replace(SEPARATORS, '') };
+    searchText = { spaced, compact: spaced.split(SEPARATORS).join('') };
     searchTexts.set(entry, searchText);
   }
   return searchText;

@@ -26,11 +26,13 @@ function selectAllQuests(state: RootState): DailyQuest[] {
   return state.dailyQuests;
 }
 
-const selectOlderQuests = createSelector(
-  [selectAllQuests],
-  quests => quests.slice(0, countOlderRows(quests)),
-  { memoize: lruMemoize, memoizeOptions: { equalityCheck: haveSameOlderRows } },
+/** Returns the previous array for as long as its rows are unchanged. */
+const sliceOlderRows = lruMemoize(
+  (quests: DailyQuest[]) => quests.slice(0, countOlderRows(quests)),
+  haveSameOlderRows,
 );
+
+const selectOlderQuests = createSelector([selectAllQuests], sliceOlderRows);
 
 const selectLatestQuests = createSelector([selectAllQuests], quests =>
   quests.slice(countOlderRows(quests)),
