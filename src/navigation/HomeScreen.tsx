@@ -31,11 +31,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   if (!hasProfile) {
     return <lazyScreens.Onboarding />;
   }
+  // No `freezeOnBlur`: with two frozen tabs, React 19.2 can retry their renders endlessly.
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Techniques" component={lazyScreens.Techniques} />
       <Tabs.Screen name="Knowledge" component={lazyScreens.Knowledge} />

@@ -55,6 +55,14 @@ export function defineAppTests(getScript) {
     assert.equal(host.requestedModuleNames.has('ReanimatedModule'), true);
   });
 
+  it('does not freeze a hidden tab', async context => {
+    const host = launchBundle(context, getScript(), { storedValues: createWeekOfRecords() });
+
+    await host.press('tab-progress', 'open-history');
+
+    assert.ok(await host.waitForText('Today’s quests'));
+  });
+
   for (const { name, testIds, text } of SCREEN_PATHS) {
     it(`opens ${name}`, async context => {
       const host = launchBundle(context, getScript(), { storedValues: createWeekOfRecords() });
