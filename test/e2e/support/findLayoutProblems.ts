@@ -114,7 +114,11 @@ export function findLayoutProblems(overlayId) {
       const { x, y, width, height } = control.getBoundingClientRect();
       // A disabled control ignores pointer events, so the tap reaches its parent.
       const target = control.ariaDisabled ? control.parentElement : control;
-      return target.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      const hitElement = document
+        .elementsFromPoint(x + width / 2, y + height / 2)
+        // The blocker of the tap that led to this state is about to go.
+        .find(element => element.dataset.testid !== 'double-tap-blocker');
+      return target.contains(hitElement ?? null);
     });
     offsets.forEach(([area, scrollLeft, scrollTop]) =>
       Object.assign(area, { scrollLeft, scrollTop }),
