@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AnimatedFill } from './AnimatedFill';
@@ -24,13 +24,8 @@ export function ProgressBar(props: ProgressBarProps) {
   const gradient = props.fillGradient && (
     <GradientFill colors={props.fillGradient} direction="horizontal" />
   );
-
-  // The fill is a plain view until `progress` changes, so that a cold start needs no Reanimated.
-  const [initialPercent] = useState(percent);
-  const [hasChanged, setHasChanged] = useState(false);
-  if (percent !== initialPercent && !hasChanged) {
-    setHasChanged(true);
-  }
+  // False in the first frame, so that a cold start does not wait for Reanimated to load.
+  const isAnimated = useDeferredValue(true, false);
 
   return (
     <View
@@ -42,8 +37,8 @@ export function ProgressBar(props: ProgressBarProps) {
       aria-valuenow={Math.round(percent)}
       style={[shape, { backgroundColor: trackColor }]}
     >
-      {hasChanged ? (
-        <AnimatedFill initialPercent={initialPercent} percent={percent} style={fillStyle}>
+      {isAnimated ? (
+        <AnimatedFill percent={percent} style={fillStyle}>
           {gradient}
         </AnimatedFill>
       ) : (

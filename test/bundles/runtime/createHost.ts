@@ -9,11 +9,13 @@ const TIMEOUT_MS = 15_000;
  * Stands in for React Native's native side. A release bundle runs against `globals`, and the other
  * properties drive it. Worklets do not run.
  */
-export function createHost({ storedValues = new Map(), launchUrl = null } = {}) {
+export function createHost({
+  storedValues = new Map(),
+  launchUrl = null,
+  onModuleRequest = _name => {},
+} = {}) {
   const fabric = createFakeFabric();
   const errors = [];
-  const requestedModuleNames = new Set();
-  const onRequest = name => requestedModuleNames.add(name);
 
   /** Resolves to the last node that matches. Rejects once the app has reported an error. */
   async function waitForNode(isMatch, description) {
@@ -50,14 +52,13 @@ export function createHost({ storedValues = new Map(), launchUrl = null } = {}) 
       HermesInternal: { hasPromise: () => true },
       nativePerformanceNow: Date.now,
       nativeFabricUIManager: fabric.uiManager,
-      nativeModuleProxy: createNativeModuleRegistry({ storedValues, launchUrl, onRequest }),
+      nativeModuleProxy: createNativeModuleRegistry({ storedValues, launchUrl, onModuleRequest }),
       __nativeComponentRegistry__hasComponent: () => true,
       __reanimatedModuleProxy: createJsiModule({ getSettledUpdates: () => [] }),
       // Reads the flag that says whether the UI thread has changed a shared value.
       __workletsModuleProxy: createJsiModule({ synchronizableGetBlocking: () => false }),
     },
     storedValues,
-    requestedModuleNames,
     listNodes: fabric.listNodes,
     startApp(appRegistry) {
       appRegistry.runApplication(appName, { rootTag: 1, initialProps: {}, fabric: true });

@@ -14,6 +14,10 @@ function createWeekOfRecords() {
   return new Map(serializeRecords(createSampleRecords('week')));
 }
 
+function countQuestCards(host) {
+  return host.listNodes().filter(node => node.props.testID === 'quest-card').length;
+}
+
 function readTotalXp(host) {
   return JSON.parse(host.storedValues.get('fourleaf.profile')).data.totalXp;
 }
@@ -26,7 +30,7 @@ export function defineAppTests(getScript) {
     await host.press(...ONBOARDING_PRESSES);
     await host.waitForText('0 of 4');
 
-    assert.equal(host.listNodes().filter(node => node.props.testID === 'quest-card').length, 4);
+    assert.equal(countQuestCards(host), 4);
   });
 
   it('starts Panic help from the launcher shortcut', async context => {
@@ -45,16 +49,20 @@ export function defineAppTests(getScript) {
     assert.ok(readTotalXp(host) > previousXp);
   });
 
-  it('shows Today without starting Reanimated', async context => {
-    const host = launchBundle(context, getScript(), { storedValues: createWeekOfRecords() });
+  it('shows Today before it loads Reanimated', async context => {
+    let cardCountAtLoad;
+    const host = launchBundle(context, getScript(), {
+      storedValues: createWeekOfRecords(),
+      onModuleRequest(name) {
+        if (name === 'ReanimatedModule') {
+          cardCountAtLoad ??= countQuestCards(host);
+        }
+      },
+    });
 
     await host.waitForText('0 of 4');
-    const isLoadedOnToday = host.requestedModuleNames.has('ReanimatedModule');
-    await host.press('panic-help');
-    await host.waitForText('Inhale');
 
-    assert.equal(isLoadedOnToday, false);
-    assert.equal(host.requestedModuleNames.has('ReanimatedModule'), true);
+    assert.equal(cardCountAtLoad, 4);
   });
 
   it('does not freeze a hidden tab', async context => {

@@ -25,8 +25,8 @@ export function createJsiModule(methods = {}) {
   return addDefaults(methods, () => () => createHostObject());
 }
 
-/** Returns the registry of native modules. `onRequest` gets the name of each one looked up. */
-export function createNativeModuleRegistry({ storedValues, launchUrl, onRequest }) {
+/** Returns the registry of native modules. `onModuleRequest` gets the name of each one looked up. */
+export function createNativeModuleRegistry({ storedValues, launchUrl, onModuleRequest }) {
   const linking = createModule({ getInitialURL: async () => launchUrl });
   const modules = addDefaults(
     {
@@ -55,7 +55,7 @@ export function createNativeModuleRegistry({ storedValues, launchUrl, onRequest 
 
   return new Proxy(modules, {
     get(_modules, name) {
-      onRequest(name);
+      onModuleRequest(name);
       return modules[name];
     },
   });
