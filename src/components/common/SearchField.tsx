@@ -6,9 +6,10 @@ import { MIN_TOUCH_TARGET, radii } from '../../theme/spacing';
 import { MAX_SINGLE_LINE_FONT_SCALE } from '../../theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface SearchFieldProps {
-  /** The placeholder and the spoken label. */
+  /** The spoken label, and the placeholder where it fits. */
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -18,13 +19,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const theme = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.field}>
       <TextInput
         mode="outlined"
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isTextLarge ? 'Search' : label}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
