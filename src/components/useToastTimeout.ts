@@ -26,6 +26,7 @@ async function getTimeoutMs(toast: Toast): Promise<number | null> {
     Platform.OS === 'android'
       ? await AccessibilityInfo.getRecommendedTimeoutMillis(readingTimeMs)
       : readingTimeMs;
+  // react-native-web always reports a screen reader.
   const canDetectScreenReader = Platform.OS === 'android' || Platform.OS === 'ios';
   if (canDetectScreenReader && (await AccessibilityInfo.isScreenReaderEnabled())) {
     return toast.action ? null : timeoutMs * SCREEN_READER_MULTIPLIER;
