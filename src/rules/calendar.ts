@@ -37,20 +37,31 @@ export function getMonthEnd(monthStart: LocalDate): LocalDate {
   return toLocalDate(lastDayOfMonth(parseLocalDate(monthStart)));
 }
 
-function findActiveRuns(days: CalendarWeek['days'], activeDays: Set<number>): ActiveRun[] {
-  const runs: ActiveRun[] = [];
-  days.forEach((day, column) => {
-    if (day === null || !activeDays.has(day)) {
-      return;
-    }
-    const lastRun = runs.at(-1);
-    if (lastRun && lastRun.firstColumn + lastRun.dayCount === column) {
-      lastRun.dayCount += 1;
+export interface DayRange {
+  firstDay: number;
+  lastDay: number;
+}
+
+/** `days` must be in ascending order. */
+export function groupConsecutiveDays(days: number[]): DayRange[] {
+  const ranges: DayRange[] = [];
+  for (const day of days) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.lastDay === day - 1) {
+      lastRange.lastDay = day;
     } else {
-      runs.push({ firstColumn: column, dayCount: 1 });
+      ranges.push({ firstDay: day, lastDay: day });
     }
-  });
-  return runs;
+  }
+  return ranges;
+}
+
+function findActiveRuns(days: CalendarWeek['days'], activeDays: Set<number>): ActiveRun[] {
+  const activeWeekDays = days.filter(day => day !== null).filter(day => activeDays.has(day));
+  return groupConsecutiveDays(activeWeekDays).map(({ firstDay, lastDay }) => ({
+    firstColumn: days.indexOf(firstDay),
+    dayCount: lastDay - firstDay + 1,
+  }));
 }
 
 /** A day is active if it has a done quest, which is also what counts for the streak. */

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../../components/common/Tag';
+import { groupConsecutiveDays, type DayRange } from '../../../rules/calendar';
 import { parseLocalDate, shiftDate } from '../../../rules/dates';
 import type { LocalDate } from '../../../types/fields';
 
@@ -9,24 +10,6 @@ interface ActiveDayListProps {
   monthStart: LocalDate;
   /** Days of the month, in ascending order. */
   activeDays: number[];
-}
-
-interface DayRange {
-  firstDay: number;
-  lastDay: number;
-}
-
-function groupConsecutiveDays(days: number[]): DayRange[] {
-  const ranges: DayRange[] = [];
-  for (const day of days) {
-    const lastRange = ranges.at(-1);
-    if (lastRange?.lastDay === day - 1) {
-      lastRange.lastDay = day;
-    } else {
-      ranges.push({ firstDay: day, lastDay: day });
-    }
-  }
-  return ranges;
 }
 
 /** Returns "Fri 2" or "Wed 7 – Tue 13". */
