@@ -23,9 +23,12 @@ export const selectRecentActivity = createSelector(
     listRecentActivity({ dailyQuests, techniqueSessions }, dayCount),
 );
 
+const selectChartStart = createSelector([selectQuestSetDate, selectDayCount], (setDate, dayCount) =>
+  shiftDate(setDate, 1 - dayCount),
+);
+
 function selectChartQuests(state: RootState, dayCount: number) {
-  const setDate = selectQuestSetDate(state);
-  return selectQuestsBetween(state, shiftDate(setDate, 1 - dayCount), setDate);
+  return selectQuestsBetween(state, selectChartStart(state, dayCount), selectQuestSetDate(state));
 }
 
 /** Ends on the quest set's date, because new XP is recorded there after the clock steps back. */
@@ -35,11 +38,17 @@ export const selectXpChart = createSelector(
     createXpChart({ dailyQuests, techniqueSessions }, QUEST_TEMPLATES_BY_ID, setDate, dayCount),
 );
 
+function selectMonthStart(_state: RootState, monthStart: LocalDate): LocalDate {
+  return monthStart;
+}
+
+const selectMonthEnd = createSelector([selectMonthStart], getMonthEnd);
+
 function selectMonthQuests(state: RootState, monthStart: LocalDate) {
-  return selectQuestsBetween(state, monthStart, getMonthEnd(monthStart));
+  return selectQuestsBetween(state, monthStart, selectMonthEnd(state, monthStart));
 }
 
 export const selectMonthCalendar = createSelector(
-  [selectMonthQuests, (_state: RootState, monthStart: LocalDate) => monthStart],
+  [selectMonthQuests, selectMonthStart],
   createMonthCalendar,
 );
