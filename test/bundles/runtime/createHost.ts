@@ -64,9 +64,6 @@ export function createHost({
       appRegistry.runApplication(appName, { rootTag: 1, initialProps: {}, fabric: true });
     },
     waitForText: text => waitForNode(node => node.props.text?.includes(text), `text "${text}"`),
-    async dispatchEvent(testId, eventName, payload) {
-      fabric.dispatchEvent(await waitForTestId(testId), eventName, payload);
-    },
     async press(...testIds) {
       for (const testId of testIds) {
         fabric.dispatchEvent(await waitForTestId(testId), 'topClick');
