@@ -1,3 +1,10 @@
+import { shiftDate, toLocalDate } from '../../../src/rules/dates';
+import { formatDayLabel } from '../../../src/rules/dayLabels';
+
+const today = toLocalDate(new Date());
+/** Progress shows the latest day too, so History is recognised by the day before it. */
+const earlierDayLabel = formatDayLabel(shiftDate(today, -2), today);
+
 /** For each screen and sheet: the testIDs to press from Today, and a text that only it shows. */
 export const SCREEN_PATHS = [
   { name: 'the swap sheet', testIds: ['swap'], text: 'Swap a quest' },
@@ -31,7 +38,7 @@ export const SCREEN_PATHS = [
   },
   { name: 'Progress', testIds: ['tab-progress'], text: 'Your tree' },
   { name: 'Achievements', testIds: ['tab-progress', 'open-achievements'], text: 'Reading' },
-  { name: 'History', testIds: ['tab-progress', 'open-history'], text: 'Yesterday' },
+  { name: 'History', testIds: ['tab-progress', 'open-history'], text: earlierDayLabel },
   { name: 'Settings', testIds: ['settings'], text: 'Daily reminder' },
   { name: 'the reset dialog', testIds: ['settings', 'reset'], text: 'It deletes' },
   { name: 'Privacy', testIds: ['settings', 'open-privacy'], text: 'Left out of backups' },
